@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { dateSchema, formatSchema, idSchema, nameSchema } from './fields';
+
+export const TEAM_COLOURS = [
+  'sky',
+  'royal',
+  'teal',
+  'green',
+  'lime',
+  'yellow',
+  'orange',
+  'red',
+  'pink',
+  'purple',
+] as const;
+export type TeamColour = (typeof TEAM_COLOURS)[number];
+
+export const KEEPER_CREDITS = ['full', 'half', 'none'] as const;
+export type KeeperCredit = (typeof KEEPER_CREDITS)[number];
+
+/** The fraction of a minute in goal that counts towards a fair share. */
+export const KEEPER_CREDIT_WEIGHTS: Record<KeeperCredit, number> = { full: 1, half: 0.5, none: 0 };
+
+export const teamSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  defaultFormat: formatSchema,
+  colour: z.enum(TEAM_COLOURS),
+  keeperCredit: z.enum(KEEPER_CREDITS),
+  createdAt: z.iso.datetime(),
+});
+export type Team = z.infer<typeof teamSchema>;
+
+export const seasonSchema = z.object({
+  id: idSchema,
+  teamId: idSchema,
+  name: nameSchema,
+  startDate: dateSchema,
+  endDate: dateSchema,
+});
+export type Season = z.infer<typeof seasonSchema>;
