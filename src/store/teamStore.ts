@@ -1,14 +1,12 @@
 import { selectPlayers } from '@/database/queries/players';
 import { selectAllSeasons } from '@/database/queries/seasons';
 import { deleteTeam, selectTeam, selectTeams, upsertTeam } from '@/database/queries/teams';
-import type { Season, Team } from '@/types/team';
+import type { Season, Team, TeamDetails } from '@/types/team';
 import { formatIsoDate } from '@/utils/dates';
 import { createId } from './core/createId';
 import type { StoreDefinition } from './core/StoreContext';
 import { ensureSeason } from './ensureSeason';
 import { preferencesStore } from './preferencesStore';
-
-export type TeamDetails = Pick<Team, 'name' | 'defaultFormat' | 'colour' | 'keeperCredit'>;
 
 export interface TeamState {
   teams: Team[];

@@ -31,6 +31,9 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
+export const teamDetailsSchema = teamSchema.omit({ id: true, createdAt: true });
+export type TeamDetails = z.infer<typeof teamDetailsSchema>;
+
 export const seasonSchema = z.object({
   id: idSchema,
   teamId: idSchema,

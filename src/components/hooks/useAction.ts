@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import { getErrorMessage } from '@/types/errors';
+import { showToast } from '../ui';
+
+export interface Action<Parameters extends unknown[]> {
+  run(...parameters: Parameters): void;
+  isRunning: boolean;
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'danger', message: getErrorMessage(error) });
+}
+
+/**
+ * Wraps an asynchronous tap handler. A call made while it runs is ignored, so a double tap acts once, and a failure goes
+ * to `onError`. Where every tap must count, as in a checklist, call the store and catch with `showErrorToast` instead.
+ */
+export function useAction<Parameters extends unknown[]>(
+  handler: (...parameters: Parameters) => Promise<unknown>,
+  onError: (error: unknown) => void = showErrorToast,
+): Action<Parameters> {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  function run(...parameters: Parameters): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    handler(...parameters)
+      .catch(onError)
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return { run, isRunning };
+}

@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useRequestConfirmation } from '../ui';
+
+/** Asks before the coach leaves an edited form. Call the returned function before navigating away after a save. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useRequestConfirmation();
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const isConfirmed =
+      isLeavingAllowedRef.current ||
+      (await requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'What you entered here hasn’t been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  return function allowLeaving() {
+    isLeavingAllowedRef.current = true;
+  };
+}

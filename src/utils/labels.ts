@@ -1,0 +1,30 @@
+import type { Competition } from '@/types/fixture';
+import type { Position } from '@/types/player';
+
+export const COMPETITION_LABELS: Record<Competition, string> = {
+  league: 'League',
+  cup: 'Cup',
+  friendly: 'Friendly',
+  tournament: 'Tournament',
+};
+
+export const POSITION_LABELS: Record<Position, string> = {
+  GK: 'Goalkeeper',
+  DEF: 'Defence',
+  MID: 'Midfield',
+  FWD: 'Forward',
+};
+
+export function getFormatLabel(format: number): string {
+  return `${format}v${format}`;
+}
+
+/** Returns "1 game" or "4 games". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns "Amara", "Amara and Kai" or "Amara, Ben and Kai". */
+export function formatList(items: readonly string[]): string {
+  return items.length <= 1 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
