@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { StackScreen } from '@/components/StackScreen';
+import type { StackScreenProps } from '@/navigation/routes';
+
+export function MatchRecordScreen({ route }: StackScreenProps<'MatchRecord'>): ReactElement {
+  return <StackScreen title={route.name}>{null}</StackScreen>;
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { TabScreen } from '@/components/TabScreen';
+import type { Team } from '@/types/team';
+
+export function StatsScreen({ team }: { team: Team }): ReactElement {
+  return (
+    <TabScreen key={team.id} title="Stats">
+      {null}
+    </TabScreen>
+  );
+}
