@@ -79,3 +79,13 @@ export async function deleteEntities<Entity>(
 ): Promise<void> {
   await connection.run(`DELETE FROM ${table.name} ${sql}`, parameters);
 }
+
+/** Runs a whole SELECT statement, such as an aggregate or a join, and checks each row against `schema`. */
+export async function selectCheckedRows<Row>(
+  connection: SqlConnection,
+  schema: z.ZodType<Row>,
+  [sql, ...parameters]: SqlClause,
+): Promise<Row[]> {
+  const rows = await connection.selectRows(sql, parameters);
+  return rows.map((row) => schema.parse(row));
+}
