@@ -26,7 +26,8 @@ export type MatchEventType = (typeof MATCH_EVENT_TYPES)[number];
 export const matchEventSchema = z.object({
   id: idSchema,
   fixtureId: idSchema,
-  minute: minuteSchema,
+  /** Null when the coach does not know it. Such an event counts in the score and stats but moves no minutes. */
+  minute: minuteSchema.nullable(),
   /** Orders the events of one minute. */
   sequence: z.int().min(0),
   type: z.enum(MATCH_EVENT_TYPES),

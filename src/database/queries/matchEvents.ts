@@ -1,6 +1,6 @@
 import { matchEventSchema, type MatchEvent } from '@/types/record';
 import type { SqlConnection } from '../SqlConnection';
-import { selectEntities, upsertEntities, type Table } from '../table';
+import { deleteEntities, selectEntities, upsertEntities, type Table } from '../table';
 
 export const matchEventsTable: Table<MatchEvent> = {
   name: 'matchEvents',
@@ -9,9 +9,16 @@ export const matchEventsTable: Table<MatchEvent> = {
 };
 
 export function selectMatchEvents(connection: SqlConnection, fixtureId: string): Promise<MatchEvent[]> {
-  return selectEntities(connection, matchEventsTable, ['WHERE fixtureId = ? ORDER BY minute, sequence', fixtureId]);
+  return selectEntities(connection, matchEventsTable, [
+    'WHERE fixtureId = ? ORDER BY minute NULLS LAST, sequence',
+    fixtureId,
+  ]);
 }
 
 export function upsertMatchEvents(connection: SqlConnection, events: readonly MatchEvent[]): Promise<void> {
   return upsertEntities(connection, matchEventsTable, events);
+}
+
+export function deleteMatchEvents(connection: SqlConnection, fixtureId: string): Promise<void> {
+  return deleteEntities(connection, matchEventsTable, ['WHERE fixtureId = ?', fixtureId]);
 }

@@ -1,6 +1,6 @@
 import { playerMatchSchema, type PlayerMatch } from '@/types/record';
 import type { SqlConnection } from '../SqlConnection';
-import { selectEntities, upsertEntities, type Table } from '../table';
+import { deleteEntities, selectEntities, upsertEntities, type Table } from '../table';
 
 export const playerMatchesTable: Table<PlayerMatch> = {
   name: 'playerMatches',
@@ -15,4 +15,8 @@ export function selectPlayerMatches(connection: SqlConnection, fixtureId: string
 
 export function upsertPlayerMatches(connection: SqlConnection, rows: readonly PlayerMatch[]): Promise<void> {
   return upsertEntities(connection, playerMatchesTable, rows);
+}
+
+export function deletePlayerMatches(connection: SqlConnection, fixtureId: string): Promise<void> {
+  return deleteEntities(connection, playerMatchesTable, ['WHERE fixtureId = ?', fixtureId]);
 }

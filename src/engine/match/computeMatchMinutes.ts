@@ -2,10 +2,9 @@ import { range, sortBy } from 'es-toolkit';
 import type { Position } from '@/types/player';
 import type { MatchEvent, PlayerMatch } from '@/types/record';
 
-export type TimelineEvent = Pick<
-  MatchEvent,
-  'minute' | 'sequence' | 'type' | 'playerId' | 'replacedPlayerId' | 'position'
->;
+export type TimelineEvent = Pick<MatchEvent, 'sequence' | 'type' | 'playerId' | 'replacedPlayerId' | 'position'> & {
+  minute: number;
+};
 
 export interface MatchTimeline {
   /** Every player who was present at any time. An event's effect on any other player is ignored. */

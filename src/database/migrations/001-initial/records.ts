@@ -2,7 +2,7 @@ export const RECORD_TABLES_SQL = `
 CREATE TABLE matchEvents (
   id TEXT PRIMARY KEY,
   fixtureId TEXT NOT NULL REFERENCES fixtures (id) ON DELETE CASCADE,
-  minute INTEGER NOT NULL CHECK (minute >= 0),
+  minute INTEGER CHECK (minute >= 0),
   sequence INTEGER NOT NULL CHECK (sequence >= 0),
   type TEXT NOT NULL CHECK (type IN (
     'goal', 'assist', 'penaltyScored', 'penaltyMissed', 'save', 'yellow', 'red', 'goalAgainst', 'sub', 'positionChange',
