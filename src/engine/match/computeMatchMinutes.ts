@@ -10,7 +10,8 @@ export interface MatchTimeline {
   /** Every player who was present at any time. An event's effect on any other player is ignored. */
   playerIds: readonly string[];
   starters: readonly { playerId: string; position: Position | null }[];
-  events: readonly TimelineEvent[];
+  /** An event whose minute is unknown has no effect. */
+  events: readonly (TimelineEvent | MatchEvent)[];
   halfLength: number;
   /** Credited minutes per half. Half `index` covers the match minutes from `index * halfLength`. */
   playedHalfMinutes: readonly number[];
@@ -131,7 +132,8 @@ export function computeMatchMinutes(timeline: MatchTimeline): PlayerMinutes[] {
     previousMinute = endMinute;
   }
 
-  for (const event of sortBy(timeline.events, ['minute', 'sequence'])) {
+  const timedEvents = timeline.events.filter((event): event is TimelineEvent => event.minute !== null);
+  for (const event of sortBy(timedEvents, ['minute', 'sequence'])) {
     creditUntil(event.minute);
     applyEvent(event, trackers);
   }
