@@ -1,6 +1,6 @@
 import { rotaSegmentSchema, type RotaSegment } from '@/types/rota';
 import type { SqlConnection } from '../SqlConnection';
-import { selectEntities, upsertEntities, type Table } from '../table';
+import { deleteEntities, selectEntities, upsertEntities, type Table } from '../table';
 
 export const rotaSegmentsTable: Table<RotaSegment> = {
   name: 'rotaSegments',
@@ -19,4 +19,9 @@ export function selectPlannedSegments(connection: SqlConnection, fixtureId: stri
 
 export function upsertRotaSegments(connection: SqlConnection, segments: readonly RotaSegment[]): Promise<void> {
   return upsertEntities(connection, rotaSegmentsTable, segments);
+}
+
+/** Deletes the fixture's segments of every version. */
+export function deleteRotaSegments(connection: SqlConnection, fixtureId: string): Promise<void> {
+  return deleteEntities(connection, rotaSegmentsTable, ['WHERE fixtureId = ?', fixtureId]);
 }

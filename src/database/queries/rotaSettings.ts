@@ -14,6 +14,24 @@ export function selectRotaSettings(connection: SqlConnection, fixtureId: string)
   return selectEntity(connection, rotaSettingsTable, ['WHERE fixtureId = ?', fixtureId]);
 }
 
+/** Returns the settings of the team's most recently planned rota, ignoring fixtures that any of `attendeeIds` missed. */
+export function selectLatestRotaSettings(
+  connection: SqlConnection,
+  teamId: string,
+  attendeeIds: readonly string[] = [],
+): Promise<RotaSettings | null> {
+  return selectEntity(connection, rotaSettingsTable, [
+    `JOIN rotas USING (fixtureId) JOIN fixtures ON fixtures.id = fixtureId
+     WHERE teamId = ? AND NOT EXISTS (
+       SELECT 1 FROM availability
+       WHERE availability.fixtureId = fixtures.id AND NOT present AND playerId IN (SELECT value FROM json_each(?))
+     )
+     ORDER BY plannedAt DESC, kickOff DESC LIMIT 1`,
+    teamId,
+    JSON.stringify(attendeeIds),
+  ]);
+}
+
 export function upsertRotaSettings(connection: SqlConnection, settings: RotaSettings): Promise<void> {
   return upsertEntities(connection, rotaSettingsTable, [settings]);
 }

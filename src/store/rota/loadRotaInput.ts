@@ -1,0 +1,47 @@
+import { selectFixturePlayers } from '@/database/queries/availability';
+import { selectRota } from '@/database/queries/rotas';
+import { selectTeam } from '@/database/queries/teams';
+import type { SqlConnection } from '@/database/SqlConnection';
+import { getFormation } from '@/engine/formations';
+import type { RotaInput, RotaOptions } from '@/engine/rota/types';
+import type { Fixture, FixturePlayer } from '@/types/fixture';
+import { KEEPER_CREDIT_WEIGHTS } from '@/types/team';
+import { loadDayTotals } from './loadDayTotals';
+import { loadRotaOptions } from './loadRotaOptions';
+import { toRotaPlayer } from './toRotaPlayer';
+
+export interface RotaInputOverrides {
+  /** Defaults to the result of `loadRotaOptions`. */
+  settings?: RotaOptions;
+  /** Defaults to the stored rota's seed. */
+  seed?: number;
+  /** Defaults to the stored availability. Only those marked `present` are planned for. */
+  players?: readonly FixturePlayer[];
+}
+
+/** Differs between fixtures, so that the same squad does not get the same rota every week. */
+function getFirstSeed(fixture: Fixture): number {
+  return Number(fixture.kickOff.replace(/\D/g, '').slice(-8));
+}
+
+/** Gathers everything that the engine needs to plan `fixture`. */
+export async function loadRotaInput(
+  connection: SqlConnection,
+  fixture: Fixture,
+  overrides: RotaInputOverrides = {},
+): Promise<RotaInput> {
+  const players = overrides.players ?? (await selectFixturePlayers(connection, fixture));
+  const team = await selectTeam(connection, fixture.teamId);
+  const dayTotals = await loadDayTotals(connection, fixture);
+  return {
+    slots: getFormation(fixture.formationId).slots.map((slot) => slot.position),
+    halves: fixture.halves,
+    halfLength: fixture.halfLength,
+    settings: overrides.settings ?? (await loadRotaOptions(connection, fixture, players)),
+    players: players
+      .filter((player) => player.present)
+      .map((player) => ({ ...toRotaPlayer(player, fixture), day: dayTotals[player.id] })),
+    seed: overrides.seed ?? (await selectRota(connection, fixture.id))?.seed ?? getFirstSeed(fixture),
+    keeperCreditWeight: KEEPER_CREDIT_WEIGHTS[team.keeperCredit],
+  };
+}
