@@ -6,7 +6,7 @@ import { findAssignment, findKeeperId, listChanges } from './changes';
 import type { RotaInput, RotaPlayer } from './types';
 
 /** England's FA recommends, and AYSO requires, that every child plays half of the time. */
-const MIN_RECOMMENDED_SHARE = 0.5;
+export const MIN_RECOMMENDED_SHARE = 0.5;
 
 export interface PlayerSummary {
   readonly playerId: string;

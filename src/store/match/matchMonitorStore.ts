@@ -1,0 +1,88 @@
+import { noop, partition } from 'es-toolkit';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { MatchAlert } from '@/engine/match/listMatchAlerts';
+import type { StoreDefinition } from '../core/StoreContext';
+import { preferencesStore } from '../preferencesStore';
+import { alertStore } from './alertStore';
+import { matchStore } from './matchStore';
+
+const TICK_INTERVAL_MS = 200;
+
+export interface MatchMonitorState {
+  /** The latest alert that fell due while the app was in the foreground. */
+  announcedAlert: MatchAlert | null;
+  /**
+   * Keeps the live match, its clock and the pending alerts in step with the database, the preferences and the device
+   * time. Called once, from the app root. Returns the function that stops it.
+   */
+  startMonitor(): () => void;
+}
+
+export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { services, revisionStore, getStore }) => {
+  const getMatchState = getStore(matchStore).getState;
+  const getAlertState = getStore(alertStore).getState;
+  const isVibrationOn = () => getStore(preferencesStore).getState().preferences.alertVibration;
+  let isInBackground = false;
+  let dueAlerts: MatchAlert[] = [];
+  let tickTimer: ReturnType<typeof setInterval> | undefined;
+
+  /** In the background the system's notification is the one alert. */
+  function announceDueAlerts(): void {
+    const [firedAlerts, laterAlerts] = partition(dueAlerts, (alert) => alert.fireAt <= services.clock.getNow());
+    dueAlerts = laterAlerts;
+    const announcedAlert = firedAlerts.at(-1);
+    if (!announcedAlert || isInBackground) return;
+    if (isVibrationOn()) services.haptics.play('alert');
+    store.setState({ announcedAlert });
+  }
+
+  // The live screen shows a failed load itself, and the next tick repeats a failed clock update.
+  function updateClock(): void {
+    getMatchState().updateClock().catch(noop);
+  }
+
+  function loadMatch(): Promise<void> {
+    return getMatchState().loadMatch().then(updateClock, noop);
+  }
+
+  function syncWithMatch(): void {
+    announceDueAlerts();
+    dueAlerts = getAlertState().listDueAlerts();
+    // The app cannot play a sound itself, so with vibration off the notification alerts in the foreground too.
+    services.alerts.setMatchAlertsSuppressed(isVibrationOn());
+    void getAlertState().reconcileAlerts();
+    clearInterval(tickTimer);
+    if (getMatchState().match && !isInBackground) tickTimer = setInterval(updateClock, TICK_INTERVAL_MS);
+  }
+
+  function handleAppState(status: AppStateStatus): void {
+    announceDueAlerts();
+    isInBackground = status === 'background';
+    updateClock();
+    syncWithMatch();
+  }
+
+  return {
+    announcedAlert: null,
+
+    startMonitor() {
+      let isStopped = false;
+      isInBackground = AppState.currentState === 'background';
+      const appStateSubscription = AppState.addEventListener('change', handleAppState);
+      const unsubscribeFunctions = [
+        revisionStore.subscribe(loadMatch),
+        getStore(preferencesStore).subscribe(syncWithMatch),
+        getStore(matchStore).subscribe((state, previous) => state.match !== previous.match && syncWithMatch()),
+      ];
+      // With no live match nothing is published, yet alerts may be left over from a match that is gone.
+      void loadMatch().then(() => isStopped || syncWithMatch());
+
+      return () => {
+        isStopped = true;
+        clearInterval(tickTimer);
+        appStateSubscription.remove();
+        unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+      };
+    },
+  };
+};
