@@ -19,3 +19,22 @@ export const playerSchema = z.object({
   archived: z.boolean(),
 });
 export type Player = z.infer<typeof playerSchema>;
+
+export type PlayerDetails = Omit<Player, 'id' | 'teamId' | 'archived'>;
+
+export const NEW_PLAYER_DETAILS: PlayerDetails = {
+  name: '',
+  number: null,
+  positions: [],
+  ability: 3,
+  notInGoal: false,
+  photoPath: null,
+};
+
+/** A shirt number as typed: empty, "7", "07" or "#7". */
+export const shirtNumberTextSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .regex(/^(#?\s*0*\d{1,2})?$/, 'Use a number from 0 to 99.')
+  .transform((text) => (text === '' ? null : Number(text.replace('#', ''))));
