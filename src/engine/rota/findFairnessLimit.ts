@@ -42,6 +42,10 @@ function getLeadingSpread(input: RotaInput, rota: readonly PlannedSegment[]): nu
   return outfieldSpread ?? spread;
 }
 
+export function isSpreadWithinInterval(input: RotaInput, rota: readonly PlannedSegment[]): boolean {
+  return getLeadingSpread(input, rota) <= (input.settings.changeEvery ?? Math.max(...rota.map(getRangeMinutes)));
+}
+
 /** Finds the positions with the most slots per player who lists them. */
 function describeScarcePositions(input: RotaInput, rota: readonly PlannedSegment[]): LimitCause {
   const summary = summariseRota(input, rota);
@@ -114,8 +118,8 @@ function measureRelaxation(input: RotaInput, relaxation: Relaxation): Relaxation
 
 /** Returns the rule whose removal lowers the spread most, or null if the spread is within one change interval. */
 export function findFairnessLimit(input: RotaInput, rota: readonly PlannedSegment[]): FairnessLimit | null {
+  if (isSpreadWithinInterval(input, rota)) return null;
   const spread = getLeadingSpread(input, rota);
-  if (spread <= (input.settings.changeEvery ?? Math.max(...rota.map(getRangeMinutes)))) return null;
   const settingRelaxations = listSettingRelaxations(input, rota);
   const circumstanceRelaxations = listCircumstanceRelaxations(input);
   const allSettings = settingRelaxations.reduce(

@@ -2,10 +2,12 @@ import { selectFixturePlayers } from '@/database/queries/availability';
 import { selectRota } from '@/database/queries/rotas';
 import { selectTeam } from '@/database/queries/teams';
 import type { SqlConnection } from '@/database/SqlConnection';
+import { findLedgerEntry } from '@/engine/fairness/ledger';
 import { getFormation } from '@/engine/formations';
 import type { RotaInput, RotaOptions } from '@/engine/rota/types';
 import type { Fixture, FixturePlayer } from '@/types/fixture';
 import { KEEPER_CREDIT_WEIGHTS } from '@/types/team';
+import { loadLedger } from '../fairness/loadLedger';
 import { loadDayTotals } from './loadDayTotals';
 import { loadRotaOptions } from './loadRotaOptions';
 import { toRotaPlayer } from './toRotaPlayer';
@@ -31,7 +33,9 @@ export async function loadRotaInput(
   overrides: RotaInputOverrides = {},
 ): Promise<RotaInput> {
   const players = overrides.players ?? (await selectFixturePlayers(connection, fixture));
-  const team = await selectTeam(connection, fixture.teamId);
+  const { teamId, seasonId, tournamentDayId } = fixture;
+  const team = await selectTeam(connection, teamId);
+  const ledger = await loadLedger(connection, { teamId, seasonId, excludedTournamentDayId: tournamentDayId });
   const dayTotals = await loadDayTotals(connection, fixture);
   return {
     slots: getFormation(fixture.formationId).slots.map((slot) => slot.position),
@@ -40,7 +44,11 @@ export async function loadRotaInput(
     settings: overrides.settings ?? (await loadRotaOptions(connection, fixture, players)),
     players: players
       .filter((player) => player.present)
-      .map((player) => ({ ...toRotaPlayer(player, fixture), day: dayTotals[player.id] })),
+      .map((player) => ({
+        ...toRotaPlayer(player, fixture),
+        season: findLedgerEntry(ledger, player.id),
+        day: dayTotals[player.id],
+      })),
     seed: overrides.seed ?? (await selectRota(connection, fixture.id))?.seed ?? getFirstSeed(fixture),
     keeperCreditWeight: KEEPER_CREDIT_WEIGHTS[team.keeperCredit],
   };
