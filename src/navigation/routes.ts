@@ -38,7 +38,6 @@ export type StackRoutes = {
 export type StackScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the route types from this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- The interface merges with the library's.
     interface RootParamList extends StackRoutes {}
