@@ -59,3 +59,7 @@ export type Availability = z.infer<typeof availabilitySchema>;
 
 /** A player with their availability for one fixture. */
 export type FixturePlayer = Player & Pick<Availability, 'present' | 'arrivedMinute'>;
+
+/** The parts of the fixture list. An overdue fixture is past and has no result. */
+export const FIXTURE_SECTIONS = ['overdue', 'upcoming', 'played'] as const;
+export type FixtureSection = (typeof FIXTURE_SECTIONS)[number];

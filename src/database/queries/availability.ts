@@ -10,17 +10,32 @@ export const availabilityTable: Table<Availability> = {
   booleanColumns: ['present'],
 };
 
-/** Returns the team's active players with their availability. A player is present until the coach unticks them. */
-export async function selectFixturePlayers(connection: SqlConnection, fixture: Fixture): Promise<FixturePlayer[]> {
-  const players = await selectPlayers(connection, fixture.teamId);
-  const rows = await selectEntities(connection, availabilityTable, ['WHERE fixtureId = ?', fixture.id]);
-  const rowsByPlayerId = new Map(rows.map((row) => [row.playerId, row]));
-  return players
-    .filter((player) => !player.archived)
-    .map((player) => {
-      const row = rowsByPlayerId.get(player.id);
+/**
+ * Returns, for each of `fixtureIds` in order, the team's active players with their availability.
+ * A player is present until the coach unticks them.
+ */
+export async function selectPlayersOfFixtures(
+  connection: SqlConnection,
+  teamId: string,
+  fixtureIds: readonly string[],
+): Promise<FixturePlayer[][]> {
+  const activePlayers = (await selectPlayers(connection, teamId)).filter((player) => !player.archived);
+  const rows = await selectEntities(connection, availabilityTable, [
+    'WHERE fixtureId IN (SELECT value FROM json_each(?)) AND (NOT present OR arrivedMinute IS NOT NULL)',
+    JSON.stringify(fixtureIds),
+  ]);
+  const rowsByKey = new Map(rows.map((row) => [`${row.fixtureId} ${row.playerId}`, row]));
+  return fixtureIds.map((fixtureId) =>
+    activePlayers.map((player) => {
+      const row = rowsByKey.get(`${fixtureId} ${player.id}`);
       return { ...player, present: row?.present ?? true, arrivedMinute: row?.arrivedMinute ?? null };
-    });
+    }),
+  );
+}
+
+export async function selectFixturePlayers(connection: SqlConnection, fixture: Fixture): Promise<FixturePlayer[]> {
+  const [players] = await selectPlayersOfFixtures(connection, fixture.teamId, [fixture.id]);
+  return players;
 }
 
 export function upsertAvailability(connection: SqlConnection, rows: readonly Availability[]): Promise<void> {

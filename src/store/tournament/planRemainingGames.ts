@@ -1,0 +1,102 @@
+import { selectFixturePlayers } from '@/database/queries/availability';
+import { selectTournamentGames } from '@/database/queries/fixtures';
+import { selectRota } from '@/database/queries/rotas';
+import { selectPlannedSegments } from '@/database/queries/rotaSegments';
+import type { SqlConnection } from '@/database/SqlConnection';
+import { getMatchMinutes, isAwaitingKickOff } from '@/engine/fixtures/fixtureFacts';
+import { planTournamentDay, type TournamentGame } from '@/engine/rota/planTournamentDay';
+import { resolveKeepers } from '@/engine/rota/settings';
+import type { RotaInput, RotaOptions } from '@/engine/rota/types';
+import { UserError } from '@/types/errors';
+import type { Fixture } from '@/types/fixture';
+import { loadFixtureSummaries } from '../fixtures/loadFixtureSummaries';
+import { loadDayTotals } from '../rota/loadDayTotals';
+import { loadRotaInput } from '../rota/loadRotaInput';
+import { saveRota } from '../rota/saveRota';
+
+/** Thrown when neither the settings nor the GK listings settle who goes in goal in one of the day's games. */
+export class KeeperChoiceError extends UserError {
+  constructor(fixture: Fixture) {
+    super(
+      `The game against ${fixture.opponent} is short of a keeper. Choose keepers who play all day, or give everyone a turn.`,
+    );
+  }
+}
+
+export interface DayPlanRequest {
+  /** Applies to every remaining game. Without it each game keeps its own settings, or inherits the team's last. */
+  settings?: RotaOptions;
+  isReplacingHandEdits: boolean;
+}
+
+interface RemainingGame extends TournamentGame {
+  fixture: Fixture;
+}
+
+async function loadGameInput(connection: SqlConnection, fixture: Fixture, settings?: RotaOptions): Promise<RotaInput> {
+  if (!settings) return loadRotaInput(connection, fixture);
+  const players = (await selectFixturePlayers(connection, fixture)).filter((player) => player.present);
+  const fittedSettings = {
+    ...settings,
+    keeperIds: resolveKeepers(settings, players).keeperIds,
+    customChanges: settings.customChanges?.filter((minute) => minute < getMatchMinutes(fixture)) ?? null,
+  };
+  return loadRotaInput(connection, fixture, { settings: fittedSettings });
+}
+
+function checkGameInput(fixture: Fixture, input: RotaInput): void {
+  if (input.players.length === 0) throw new UserError(`Tick who’s playing against ${fixture.opponent} first.`);
+  if (input.slots.includes('GK') && resolveKeepers(input.settings, input.players).mustChoose) {
+    throw new KeeperChoiceError(fixture);
+  }
+}
+
+async function savePlans(connection: SqlConnection, games: readonly RemainingGame[], now: number): Promise<void> {
+  if (games.length === 0) return;
+  const plan = planTournamentDay(games, await loadDayTotals(connection, games[0].fixture));
+  for (const [index, { fixture, fixedSegments }] of games.entries()) {
+    if (!fixedSegments) await saveRota(connection, fixture, { ...plan.games[index], now });
+  }
+}
+
+export async function selectRemainingGames(connection: SqlConnection, tournamentDayId: string): Promise<Fixture[]> {
+  return (await selectTournamentGames(connection, tournamentDayId)).filter(isAwaitingKickOff);
+}
+
+/** Plans every game of the day that has not kicked off. */
+export async function planRemainingGames(
+  connection: SqlConnection,
+  tournamentDayId: string,
+  { settings, isReplacingHandEdits, now }: DayPlanRequest & { now: number },
+): Promise<void> {
+  const games: RemainingGame[] = [];
+  for (const fixture of await selectRemainingGames(connection, tournamentDayId)) {
+    const input = await loadGameInput(connection, fixture, settings);
+    const isFixed = !isReplacingHandEdits && (await selectRota(connection, fixture.id))?.editedByHand;
+    if (!isFixed) checkGameInput(fixture, input);
+    const fixedSegments = isFixed ? await selectPlannedSegments(connection, fixture.id) : undefined;
+    games.push({ fixture, input, fixedSegments });
+  }
+  await savePlans(connection, games, now);
+}
+
+/**
+ * Re-plans the games that remain on the tournament day of `playedFixture`, if it has one, from the minutes actually
+ * played. Call it in the transaction that writes or deletes a record. A rota edited by hand stays as it is. So does one
+ * that is out of date: planning it may need a choice from the coach, which must not hold up the record.
+ */
+export async function rebalanceTournamentDay(
+  connection: SqlConnection,
+  { teamId, tournamentDayId }: Fixture,
+  now: number,
+): Promise<void> {
+  if (tournamentDayId === null) return;
+  const remainingFixtures = await selectRemainingGames(connection, tournamentDayId);
+  const games: RemainingGame[] = [];
+  for (const { fixture, stage, rota } of await loadFixtureSummaries(connection, teamId, remainingFixtures)) {
+    if (stage !== 'ready') continue;
+    const fixedSegments = rota?.editedByHand ? await selectPlannedSegments(connection, fixture.id) : undefined;
+    games.push({ fixture, input: await loadRotaInput(connection, fixture), fixedSegments });
+  }
+  await savePlans(connection, games, now);
+}

@@ -1,0 +1,114 @@
+import { upsertAvailability } from '@/database/queries/availability';
+import { selectRotasOfFixtures } from '@/database/queries/fixtureList';
+import { selectTournamentGames, upsertFixtures } from '@/database/queries/fixtures';
+import {
+  deleteTournamentDay,
+  selectTournamentDay,
+  selectTournamentDayOrNull,
+  upsertTournamentDay,
+} from '@/database/queries/tournamentDays';
+import type { SqlConnection } from '@/database/SqlConnection';
+import { checkFixtureDeletion } from '@/engine/fixtures/checkFixtureEdit';
+import type { PlayerMinutes } from '@/engine/fixtures/dayTotals';
+import type { DayDetails } from '@/engine/fixtures/fixtureDetails';
+import type { FixtureSummary } from '@/engine/fixtures/fixtureSummary';
+import { joinKickOff, splitKickOff } from '@/engine/fixtures/kickOff';
+import type { Fixture, TournamentDay } from '@/types/fixture';
+import { createId } from '../core/createId';
+import type { StoreDefinition } from '../core/StoreContext';
+import { ensureSeason } from '../ensureSeason';
+import { loadFixtureSummaries } from '../fixtures/loadFixtureSummaries';
+import { loadPlayerMinutes } from '../fixtures/loadPlayerMinutes';
+import { teamStore } from '../teamStore';
+import { planRemainingGames, selectRemainingGames, type DayPlanRequest } from './planRemainingGames';
+
+export interface DayDetail {
+  day: TournamentDay;
+  games: FixtureSummary[];
+  playerMinutes: PlayerMinutes[];
+}
+
+export interface TournamentState {
+  detailsById: Partial<Record<string, DayDetail>>;
+  /** Keeps the last detail of a deleted day, so that its screen does not change while it closes. */
+  loadDay(tournamentDayId: string): Promise<void>;
+  createDay(teamId: string, details: DayDetails): Promise<TournamentDay>;
+  /** A new date moves the day's games with it. */
+  updateDay(tournamentDayId: string, details: DayDetails): Promise<void>;
+  removeDay(tournamentDayId: string): Promise<void>;
+  /** Applies to every game that has not kicked off. */
+  setDayPresence(tournamentDayId: string, playerIds: readonly string[], present: boolean): Promise<void>;
+  /** Returns the remaining games whose rota was edited by hand. */
+  listHandEditedGames(tournamentDayId: string): Promise<Fixture[]>;
+  /** Screens call this through `usePlanDay`, which asks before replacing a rota edited by hand. */
+  planDay(tournamentDayId: string, request: DayPlanRequest): Promise<void>;
+}
+
+async function readDetail(connection: SqlConnection, tournamentDayId: string): Promise<DayDetail | null> {
+  const day = await selectTournamentDayOrNull(connection, tournamentDayId);
+  if (!day) return null;
+  const games = await loadFixtureSummaries(connection, day.teamId, await selectTournamentGames(connection, day.id));
+  return { day, games, playerMinutes: await loadPlayerMinutes(connection, day.teamId, games) };
+}
+
+async function writeDay(connection: SqlConnection, draft: Omit<TournamentDay, 'seasonId'>): Promise<TournamentDay> {
+  const { id: seasonId } = await ensureSeason(connection, draft.teamId, draft.date);
+  const day = { ...draft, seasonId };
+  await upsertTournamentDay(connection, day);
+  const movedGames = (await selectTournamentGames(connection, day.id)).map((game) => ({
+    ...game,
+    seasonId,
+    kickOff: joinKickOff({ ...splitKickOff(game.kickOff), date: day.date }),
+  }));
+  await upsertFixtures(connection, movedGames);
+  return day;
+}
+
+export const tournamentStore: StoreDefinition<TournamentState> = (store, { database, services, getStore }) => ({
+  detailsById: {},
+
+  async loadDay(tournamentDayId) {
+    const detail = await database.read((connection) => readDetail(connection, tournamentDayId));
+    if (detail) store.setState(({ detailsById }) => ({ detailsById: { ...detailsById, [tournamentDayId]: detail } }));
+  },
+
+  async createDay(teamId, details) {
+    const day = await database.write((connection) => writeDay(connection, { ...details, teamId, id: createId() }));
+    await getStore(teamStore).getState().loadTeams();
+    return day;
+  },
+
+  async updateDay(tournamentDayId, details) {
+    await database.write(async (connection) =>
+      writeDay(connection, { ...(await selectTournamentDay(connection, tournamentDayId)), ...details }),
+    );
+    await getStore(teamStore).getState().loadTeams();
+  },
+
+  removeDay: (tournamentDayId) =>
+    database.write(async (connection) => {
+      checkFixtureDeletion(await selectTournamentGames(connection, tournamentDayId));
+      await deleteTournamentDay(connection, tournamentDayId);
+    }),
+
+  setDayPresence: (tournamentDayId, playerIds, present) =>
+    database.write(async (connection) => {
+      const rows = (await selectRemainingGames(connection, tournamentDayId)).flatMap((game) =>
+        playerIds.map((playerId) => ({ fixtureId: game.id, playerId, present, arrivedMinute: null })),
+      );
+      await upsertAvailability(connection, rows);
+    }),
+
+  listHandEditedGames: (tournamentDayId) =>
+    database.read(async (connection) => {
+      const games = await selectRemainingGames(connection, tournamentDayId);
+      const gameIds = games.map((game) => game.id);
+      const rotas = await selectRotasOfFixtures(connection, gameIds);
+      return games.filter((game) => rotas.some((rota) => rota.fixtureId === game.id && rota.editedByHand));
+    }),
+
+  planDay: (tournamentDayId, request) =>
+    database.write((connection) =>
+      planRemainingGames(connection, tournamentDayId, { ...request, now: services.clock.getNow() }),
+    ),
+});
