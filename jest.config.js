@@ -8,6 +8,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   'nanoid',
+  'fast-check',
+  'pure-rand',
 ];
 
 function createProject(platform) {
