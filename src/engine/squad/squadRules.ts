@@ -15,7 +15,7 @@ function getComparableName(name: string): string {
 }
 
 /** Two children can share a name, so a repeated name is pointed out but never refused. */
-export function isNameRepeated(name: string, teammates: readonly NumberedPlayer[]): boolean {
+export function isNameRepeated(name: string, teammates: readonly Pick<Player, 'name'>[]): boolean {
   const comparableName = getComparableName(name);
   return comparableName !== '' && teammates.some((teammate) => getComparableName(teammate.name) === comparableName);
 }
