@@ -15,7 +15,7 @@ import { ArchivedPlayersScreen } from '@/screens/settings/ArchivedPlayersScreen'
 import { BackupScreen } from '@/screens/settings/BackupScreen';
 import { SeasonFormScreen } from '@/screens/settings/SeasonFormScreen';
 import { SeasonsScreen } from '@/screens/settings/SeasonsScreen';
-import { PasteSquadScreen } from '@/screens/squad/PasteSquadScreen';
+import { PasteSquadScreen } from '@/screens/squad/paste/PasteSquadScreen';
 import { PlayerFormScreen } from '@/screens/squad/PlayerFormScreen';
 import { PlayerProfileScreen } from '@/screens/squad/profile/PlayerProfileScreen';
 import { TeamFormScreen } from '@/screens/team/TeamFormScreen';

@@ -13,8 +13,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TeamForm: { teamId?: string };
-  PlayerForm: { playerId?: string };
-  PasteSquad: undefined;
+  PlayerForm: { teamId: string } | { playerId: string };
+  PasteSquad: { teamId: string };
   PlayerProfile: { playerId: string };
   FixtureForm: { fixtureId?: string; tournamentDayId?: string };
   FixtureDetail: { fixtureId: string };

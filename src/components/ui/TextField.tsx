@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { useTheme } from '@/theme';
 import { Field, useInputStyles, type FieldProps } from './Field';
 
@@ -10,11 +10,13 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   inputStyle?: StyleProp<TextStyle>;
   /** A sheet moves above the keyboard only for its own kind of input. */
   isInSheet?: boolean;
+  /** Shows the input alone, for a table whose row shows the error. `label` still names it for screen readers. */
+  isBare?: boolean;
   onBlur?(): void;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, hint, errorMessage, style, inputRef, inputStyle, isInSheet, onBlur, ...inputProps } = props;
+  const { label, hint, errorMessage, style, inputRef, inputStyle, isInSheet, isBare, onBlur, ...inputProps } = props;
   const styles = useInputStyles();
   const { colours, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -39,9 +41,11 @@ export function TextField(props: TextFieldProps): ReactElement {
       inputStyle,
     ],
   };
+  const input = isInSheet ? <BottomSheetTextInput {...sharedProps} /> : <TextInput ref={inputRef} {...sharedProps} />;
+  if (isBare) return <View style={style}>{input}</View>;
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} style={style}>
-      {isInSheet ? <BottomSheetTextInput {...sharedProps} /> : <TextInput ref={inputRef} {...sharedProps} />}
+      {input}
     </Field>
   );
 }

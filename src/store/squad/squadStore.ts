@@ -13,6 +13,7 @@ export interface SquadState {
   /** Archived players are included. */
   playersByTeamId: Partial<Record<string, Player[]>>;
   loadSquad(teamId: string): Promise<void>;
+  getPlayer(playerId: string): Promise<Player>;
   addPlayers(teamId: string, detailsList: readonly PlayerDetails[]): Promise<void>;
   updatePlayer(playerId: string, details: PlayerDetails): Promise<void>;
   /** Returns what `removePlayer` would do: a player with match history is archived so that stats stay whole. */
@@ -41,6 +42,8 @@ export const squadStore: StoreDefinition<SquadState> = (store, { database, servi
     const players = await database.read((connection) => selectPlayers(connection, teamId));
     store.setState(({ playersByTeamId }) => ({ playersByTeamId: { ...playersByTeamId, [teamId]: players } }));
   },
+
+  getPlayer: (playerId) => database.read((connection) => selectPlayer(connection, playerId)),
 
   addPlayers: (teamId, detailsList) =>
     database.write(async (connection) => {

@@ -1,7 +1,0 @@
-import type { ReactElement } from 'react';
-import { StackScreen } from '@/components/StackScreen';
-import type { StackScreenProps } from '@/navigation/routes';
-
-export function PasteSquadScreen({ route }: StackScreenProps<'PasteSquad'>): ReactElement {
-  return <StackScreen title={route.name}>{null}</StackScreen>;
-}

@@ -1,0 +1,79 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import UserRound from 'lucide-react-native/icons/user-round';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAction } from '@/components/hooks/useAction';
+import { PlayerAvatar } from '@/components/PlayerAvatar';
+import { Button, Icon, IconButton, Notice } from '@/components/ui';
+import type { PhotoSource } from '@/services/types';
+import { createStylesHook, radius, spacing } from '@/theme';
+
+interface PhotoPickerProps {
+  name: string;
+  photoPath: string | null;
+  /** Resolves to false if the coach refused the permission. */
+  onPick(source: PhotoSource): Promise<boolean>;
+  onRemove(): void;
+}
+
+const AVATAR_SIZE = 72;
+const SOURCE_LABELS: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
+
+export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerProps): ReactElement {
+  const styles = useStyles();
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+  const pickPhoto = useAction(async (source: PhotoSource) => setDeniedSource((await onPick(source)) ? null : source));
+  return (
+    <>
+      <View style={styles.row}>
+        {photoPath === null && name.trim() === '' ? (
+          <View style={styles.placeholder}>
+            <Icon icon={UserRound} size={32} colour="textSecondary" />
+          </View>
+        ) : (
+          <PlayerAvatar player={{ name, number: null, photoPath }} size={AVATAR_SIZE} />
+        )}
+        <View style={styles.buttons}>
+          <Button
+            label="Camera"
+            accessibilityLabel="Take a photo"
+            icon={Camera}
+            variant="secondary"
+            size="small"
+            onPress={() => pickPhoto.run('camera')}
+          />
+          <Button
+            label="Photos"
+            accessibilityLabel="Choose a photo"
+            icon={ImageIcon}
+            variant="secondary"
+            size="small"
+            onPress={() => pickPhoto.run('library')}
+          />
+          {photoPath !== null && <IconButton icon={X} label="Remove photo" surface="raised" onPress={onRemove} />}
+        </View>
+      </View>
+      {deniedSource && (
+        <Notice
+          tone="warning"
+          message={`Evenside isn’t allowed to use ${SOURCE_LABELS[deniedSource]}, so initials will show instead. You can allow it in your phone’s settings.`}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colours }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  placeholder: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colours.track,
+  },
+  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

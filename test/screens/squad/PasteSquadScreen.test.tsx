@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { buildPlayer } from '../../builders';
+import { renderApp } from '../../renderApp';
+
+async function pasteSquad(text, players = []) {
+  const app = await renderApp({ players });
+  const pressButton = async (label) => app.user.press(await screen.findByRole('button', { name: label }));
+  await app.user.press(await screen.findByRole('tab', { name: 'Squad' }));
+  await pressButton('Paste a squad');
+  await app.user.paste(await screen.findByLabelText('Players'), text);
+  await pressButton('Check names');
+  return { ...app, pressButton };
+}
+
+test('saves every pasted player at once', async () => {
+  const { pressButton } = await pasteSquad('1 Amara GK\n7 Finn');
+
+  await pressButton('Add 2 players');
+
+  expect(await screen.findByRole('button', { name: 'Amara, number 1, Goalkeeper' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Finn, number 7' })).toBeVisible();
+});
+
+test('a shirt number that the squad already has blocks the save', async () => {
+  const { services, pressButton } = await pasteSquad('7 Finn\n8 Hana', [buildPlayer({ number: 7 })]);
+
+  await pressButton('Add 2 players');
+
+  expect(await screen.findByText('Amara already has number 7.')).toBeVisible();
+  expect(services.sqlite.countRows('players')).toBe(1);
+});
+
+test('editing one row clears the clash in another', async () => {
+  const { user } = await pasteSquad('7 Finn\n7 Hana');
+  await screen.findByText('Finn already has number 7.');
+
+  await user.paste(screen.getByLabelText('Shirt number of player 1'), '6');
+
+  expect(screen.queryByText('Finn already has number 7.')).toBeNull();
+});
+
+test('marks a repeated name', async () => {
+  await pasteSquad('Finn\nHana\nfinn');
+
+  expect(await screen.findAllByText(/Same name as another player/)).toHaveLength(1);
+});
+
+test('a removed row is not saved', async () => {
+  const { pressButton } = await pasteSquad('Finn\nHana');
+
+  await pressButton('Remove player 1');
+  await pressButton('Add 1 player');
+
+  expect(await screen.findByRole('button', { name: 'Hana' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Finn' })).toBeNull();
+});
+
+test('a line that was not read can be added by hand', async () => {
+  const { pressButton } = await pasteSquad('Finn\nH4na');
+
+  await pressButton('Add as a player: H4na');
+
+  expect(screen.getByLabelText('Name of player 2')).toHaveDisplayValue('H4na');
+});
+
+test('refuses more than 20,000 characters and keeps the text', async () => {
+  const text = 'Finn\n'.repeat(4001);
+
+  await pasteSquad(text);
+
+  expect(await screen.findByText(/up to 20,000 characters/)).toBeVisible();
+  expect(screen.getByLabelText('Players')).toHaveDisplayValue(text, { normalizer: (value) => value });
+});
+
+test('a full disk shows an error and keeps the rows', async () => {
+  const { services, pressButton } = await pasteSquad('Finn');
+  services.sqlite.fillDisk();
+
+  await pressButton('Add 1 player');
+
+  expect(await screen.findByText(/storage is full/)).toBeVisible();
+  expect(screen.getByLabelText('Name of player 1')).toHaveDisplayValue('Finn');
+});

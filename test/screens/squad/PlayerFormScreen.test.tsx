@@ -1,0 +1,87 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildSquad } from '../../builders';
+import { renderApp } from '../../renderApp';
+
+async function fillNewPlayer(name, players = []) {
+  const app = await renderApp({ players });
+  await app.user.press(await screen.findByRole('tab', { name: 'Squad' }));
+  await app.user.press(await screen.findByRole('button', { name: 'Add player' }));
+  await app.user.paste(await screen.findByLabelText('Name'), name);
+  return { ...app, pressButton: async (label) => app.user.press(await screen.findByRole('button', { name: label })) };
+}
+
+test('a saved player shows in the squad with positions in the order chosen', async () => {
+  const { user, pressButton } = await fillNewPlayer('Zoë "Zo" O\'Neill ⚽');
+  await user.paste(screen.getByLabelText('Shirt number'), '0');
+  await user.press(screen.getByRole('checkbox', { name: 'Forward' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Defence' }));
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Zoë "Zo" O\'Neill ⚽, number 0, Forward, Defence' })).toBeVisible();
+});
+
+test.each(['100', '-1', '7.5', 'seven'])('refuses the shirt number "%s"', async (numberText) => {
+  const { user, pressButton } = await fillNewPlayer('Hana');
+  await user.paste(screen.getByLabelText('Shirt number'), numberText);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Use a number from 0 to 99.')).toBeVisible();
+});
+
+test('"Save and add another" saves and empties the form', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+
+  await pressButton('Save and add another');
+
+  await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue(''));
+  expect(services.sqlite.countRows('players')).toBe(1);
+});
+
+test('refuses a 61st player', async () => {
+  const { pressButton } = await fillNewPlayer('Hana', buildSquad(60));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/up to 60 players/)).toBeVisible();
+});
+
+test('a full disk shows an error and keeps the form', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+  services.sqlite.fillDisk();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/storage is full/)).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hana');
+});
+
+test('a refused camera explains that initials will show', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+  services.photos.pickStatus = 'denied';
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText(/initials will show instead/)).toBeVisible();
+});
+
+test('only the photo that was saved stays on the phone', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+  await pressButton('Take a photo');
+  await pressButton('Choose a photo');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect([...services.photos.base64ByPath.keys()]).toEqual(['photos/photo-2.jpg']));
+});
+
+test('marking a player "not in goal" clears their GK position', async () => {
+  const { user, pressButton } = await fillNewPlayer('Hana');
+  await user.press(screen.getByRole('checkbox', { name: 'Goalkeeper' }));
+  await pressButton('More options');
+
+  await user.press(screen.getByRole('switch', { name: /Not in goal/ }));
+
+  expect(screen.getByRole('checkbox', { name: 'Goalkeeper' })).not.toBeChecked();
+});
