@@ -9,10 +9,12 @@ interface TabScreenProps extends Pick<ScreenFrameProps, 'isScrollable' | 'childr
   title: string;
   /** `IconButton`s at the right of the team switcher. */
   actions?: ReactNode;
+  /** A chip at the right of the title. */
+  titleAccessory?: ReactNode;
 }
 
 /** One of the five tabs, under the team switcher and a large title. */
-export function TabScreen({ title, actions, ...frameProps }: TabScreenProps): ReactElement {
+export function TabScreen({ title, actions, titleAccessory, ...frameProps }: TabScreenProps): ReactElement {
   const header = (
     <View style={styles.header}>
       <View style={styles.bar}>
@@ -21,9 +23,12 @@ export function TabScreen({ title, actions, ...frameProps }: TabScreenProps): Re
         </View>
         {actions}
       </View>
-      <Text role="heading" variant="headline" isCompact>
-        {title}
-      </Text>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="headline" isCompact>
+          {title}
+        </Text>
+        <View style={styles.titleAccessory}>{titleAccessory}</View>
+      </View>
     </View>
   );
   return <ScreenFrame header={header} isAboveTabBar {...frameProps} />;
@@ -32,5 +37,8 @@ export function TabScreen({ title, actions, ...frameProps }: TabScreenProps): Re
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // The negative margin keeps a 44 pt target from making this title sit lower than those of the other tabs.
+  titleAccessory: { flex: 1, alignItems: 'flex-end', marginVertical: -5 },
   switcher: { flex: 1, flexDirection: 'row' },
 });

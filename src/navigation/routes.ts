@@ -15,7 +15,7 @@ export type StackRoutes = {
   TeamForm: { teamId?: string };
   PlayerForm: { teamId: string } | { playerId: string };
   PasteSquad: { teamId: string };
-  PlayerProfile: { playerId: string };
+  PlayerProfile: { playerId: string; seasonId?: string };
   FixtureForm: { fixtureId?: string; tournamentDayId?: string };
   FixtureDetail: { fixtureId: string };
   TournamentDayForm: { tournamentDayId?: string };
