@@ -16,7 +16,7 @@ export interface Theme {
   tints: Record<Tone, string>;
 }
 
-const TINT_WEIGHTS: Record<ColourScheme, number> = { dark: 0.16, light: 0.13 };
+const TINT_WEIGHTS: Record<ColourScheme, number> = { dark: 0.14, light: 0.13 };
 
 /** Mixes two "#rrggbb" colours; `weight` is the share of `overlay`. */
 function mixColours(base: string, overlay: string, weight: number): string {

@@ -19,5 +19,5 @@ export function getErrorMessage(error: unknown): string {
   if (STORAGE_FULL_PATTERN.test(detail)) {
     return 'Your phone’s storage is full, so this wasn’t saved. Free up some space and try again.';
   }
-  return `That didn’t work. Please try again. (${detail})`;
+  return `Something went wrong (${detail}). Please try again.`;
 }

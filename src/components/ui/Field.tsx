@@ -53,6 +53,13 @@ export const useInputStyles = createStylesHook(({ colours }) => ({
   focusedBox: { borderColor: colours.accent },
   invalidBox: { borderColor: colours.danger },
   text: { fontFamily: TEXT_STYLES.body.fontFamily, fontSize: TEXT_STYLES.heading.fontSize, color: colours.text },
-  singleLine: { paddingVertical: spacing.sm, outlineWidth: 0 },
-  multiline: { minHeight: 96, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top', outlineWidth: 0 },
+  singleLine: { paddingVertical: spacing.sm, outlineStyle: 'solid', outlineWidth: 0 },
+  multiline: {
+    minHeight: 96,
+    paddingTop: 12,
+    paddingBottom: 12,
+    textAlignVertical: 'top',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

@@ -15,7 +15,7 @@ const MAX_FONT_SCALE = 2;
 export function Text({
   variant = 'body',
   colour = 'text',
-  align,
+  align = 'left',
   isCompact,
   style,
   ...props

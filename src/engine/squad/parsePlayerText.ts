@@ -20,7 +20,7 @@ const TRAILING_POSITIONS = new RegExp(String.raw`[\s-]${POSITION_LIST_PATTERN}$`
 const LEADING_POSITION = /^(?:GK|DEF|MID|FWD)\s/i;
 const NAME = /^\p{L}[\p{L}\p{M}'’. -]*$/u;
 const NON_NAME_WORD =
-  /\b(?:squad|team|players|roster|line-?up|subs|hi|hello|thanks|please|for|is|are|see you|kick-?off|vs?\.? \w+|(?:satur|sun)day \w+)\b/i;
+  /\b(?:squad|team|players|roster|line-?up|subs|hi|hello|thanks|please|for|is|are|see you|kick[ -]?off|ko|meet|at|bring|vs?\.? \w+|(?:satur|sun)day \w+)\b/i;
 const MAX_NAME_WORD_COUNT = 6;
 /** Far longer than any player's details. It bounds the patterns above, whose cost is quadratic in the length. */
 const MAX_TEXT_LENGTH = 300;

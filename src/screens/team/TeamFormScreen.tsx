@@ -82,7 +82,16 @@ export function TeamFormScreen({ navigation, route }: StackScreenProps<'TeamForm
     navigation.popTo('Tabs', { screen: 'Squad' });
   });
 
-  const newTeamTitle = isFirstTeam ? 'Welcome to Evenside' : 'New team';
+  const newTeamTitle = isFirstTeam ? 'Evenside' : 'New team';
+  const restoreButton = (
+    <Button
+      label="Restore"
+      accessibilityLabel="Restore from a backup"
+      variant="plain"
+      size="small"
+      onPress={() => navigation.navigate('Backup')}
+    />
+  );
   const footer = (
     <>
       {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
@@ -91,18 +100,10 @@ export function TeamFormScreen({ navigation, route }: StackScreenProps<'TeamForm
   );
   return (
     <ThemeContext value={previewTheme}>
-      <StackScreen title={team ? 'Edit team' : newTeamTitle} footer={footer}>
+      <StackScreen title={team ? 'Edit team' : newTeamTitle} actions={isFirstTeam && restoreButton} footer={footer}>
         {isFirstTeam && <Welcome />}
         <TeamFields form={form} />
         {team && <DeleteTeamButton team={team} onDeleted={closeForm} />}
-        {isFirstTeam && (
-          <Button
-            label="Restore from a backup"
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('Backup')}
-          />
-        )}
       </StackScreen>
     </ThemeContext>
   );

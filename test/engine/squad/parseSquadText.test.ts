@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseSquadText, readSquadText } from '@/engine/squad/parseSquadText';
 
 /** Formats each player as "name|number|positions", without trailing empty fields. */
