@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useTheme, type Tone } from '@/theme';
+import { useTheme, type ColourName } from '@/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
-  tone?: Tone;
+  tone?: ColourName;
   height?: number;
   /** Draws a reference mark, such as the median, at this fraction. */
   markerFraction?: number;

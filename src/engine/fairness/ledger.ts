@@ -81,3 +81,9 @@ export function buildLedger({ players, totals, keeperCredit }: LedgerInput): Led
 export function findLedgerEntry(ledger: Ledger, playerId: string): LedgerEntry | undefined {
   return ledger.entries.find((entry) => entry.playerId === playerId);
 }
+
+/** Counts the players who are not archived, and those of them who are not flagged. */
+export function countOnTrack(ledger: Ledger): { onTrackCount: number; playerCount: number } {
+  const activeEntries = ledger.entries.filter((entry) => !entry.player.archived);
+  return { onTrackCount: activeEntries.filter((entry) => !entry.isFlagged).length, playerCount: activeEntries.length };
+}
