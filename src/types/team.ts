@@ -42,3 +42,18 @@ export const seasonSchema = z.object({
   endDate: dateSchema,
 });
 export type Season = z.infer<typeof seasonSchema>;
+
+export const seasonDetailsSchema = seasonSchema
+  .omit({ id: true, teamId: true })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ['endDate'],
+    error: 'The last day can’t be before the first day.',
+  });
+export type SeasonDetails = z.infer<typeof seasonDetailsSchema>;
+
+/** What belongs to one season. */
+export interface SeasonUsage {
+  seasonId: string;
+  fixtureCount: number;
+  tournamentDayCount: number;
+}

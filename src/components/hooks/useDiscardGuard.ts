@@ -9,8 +9,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    // A reset follows a restored backup, after which the form's input has nothing left to be saved into.
     const isConfirmed =
       isLeavingAllowedRef.current ||
+      data.action.type === 'RESET' ||
       (await requestConfirmation({
         title: 'Discard your changes?',
         message: 'What you entered here hasn’t been saved.',

@@ -13,10 +13,12 @@ export interface StoreContext {
   revisionStore: StoreApi<{ revision: number }>;
   /** Returns this context's instance of a store, which is created on first use. */
   getStore<State>(definition: StoreDefinition<State>): StoreApi<State>;
+  /** Returns every store except `keptDefinitions` to its initial state, so that none holds rows that were replaced. */
+  resetStores(keptDefinitions: readonly unknown[]): void;
 }
 
 export function createStoreContext(services: Services, database: Database): StoreContext {
-  const storesByDefinition = new Map<unknown, unknown>();
+  const storesByDefinition = new Map<unknown, StoreApi<unknown>>();
   const revisionStore = createStore(() => ({ revision: 0 }));
 
   const context: StoreContext = {
@@ -39,6 +41,11 @@ export function createStoreContext(services: Services, database: Database): Stor
       }
       // A Map cannot express that each value's type follows from its key.
       return storesByDefinition.get(definition) as StoreApi<State>;
+    },
+    resetStores(keptDefinitions) {
+      for (const [definition, store] of storesByDefinition) {
+        if (!keptDefinitions.includes(definition)) store.setState(store.getInitialState(), true);
+      }
     },
   };
   return context;
