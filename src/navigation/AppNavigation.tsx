@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { ConfirmationProvider, ToastHost } from '@/components/ui';
+import { MatchMonitor } from '@/screens/match/live/MatchMonitor';
 import { useAppStore } from '@/store/core/hooks';
 import { teamStore } from '@/store/teamStore';
 import { useTheme } from '@/theme';
@@ -24,6 +25,7 @@ export function AppNavigation(): ReactElement {
           <StackNavigator />
         </BottomSheetModalProvider>
       </ConfirmationProvider>
+      <MatchMonitor />
       <ToastHost />
     </NavigationContainer>
   );

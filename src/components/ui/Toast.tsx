@@ -13,6 +13,8 @@ interface ToastRequest {
   tone?: keyof typeof NOTICE_ICONS;
   action?: LabelledAction;
   position?: 'top' | 'bottom';
+  /** The distance from the screen's bottom edge, where the default would cover a control. */
+  bottomOffset?: number;
 }
 
 /** Clears the tab bar, and a footer with one button. */
@@ -26,6 +28,7 @@ export function showToast(request: ToastRequest): void {
     type: 'message',
     position: request.position ?? 'bottom',
     visibilityTime: VISIBLE_MILLISECONDS[isLong ? 'long' : 'short'],
+    ...(request.bottomOffset !== undefined && { bottomOffset: request.bottomOffset }),
     props: request,
   });
 }

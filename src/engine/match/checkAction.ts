@@ -1,7 +1,7 @@
 import type { LiveAction, LiveActionOf } from '@/types/liveAction';
 import { isPowerPlay, listBenchIds, listOpenSlots, listVacantSlots } from './lineup';
 import { findUnassistedGoal, isRemovableEvent } from './liveEvents';
-import { getHalfEndMs, getHalfStartMs, isHalfInProgress } from './matchClock';
+import { getHalfEndMs, getHalfStartMs, isHalfInProgress, isLastHalf } from './matchClock';
 import type { MatchState } from './MatchState';
 import { findChange } from './plannedChanges';
 
@@ -29,8 +29,12 @@ export function isRepeatedTap(state: MatchState, action: LiveAction, now: number
   }
 }
 
+export function canReplan(state: MatchState): boolean {
+  return !isLastHalf(state) || state.clockMs < getHalfEndMs(state);
+}
+
 /** Returns true for a player who was ticked but has taken no part. */
-export function canMarkAbsent({ statuses, startingLineup, events }: MatchState, playerId: string): boolean {
+function canMarkAbsent({ statuses, startingLineup, events }: MatchState, playerId: string): boolean {
   const hasTakenPart = events.some(
     (event) => event.playerId === playerId && (event.type !== 'lateArrival' || event.position !== null),
   );
@@ -96,7 +100,6 @@ export function getRefusal(state: MatchState, action: LiveAction): string | null
     if (!goal) return 'Log the goal first, then its assist.';
     if (goal.playerId === action.playerId) return 'The scorer can’t also get the assist.';
   }
-  const matchEndMs = getHalfEndMs({ ...state, halfIndex: state.setup.halves - 1 });
-  if (action.type === 'replan' && state.clockMs >= matchEndMs) return 'Time is up, so there’s nothing left to plan.';
+  if (action.type === 'replan' && !canReplan(state)) return 'Time is up, so there’s nothing left to plan.';
   return isPossibleAction(state, action) ? null : MATCH_MOVED_ON;
 }

@@ -9,6 +9,7 @@ import { describeChange, getHalfEndName } from './matchText';
 const MAX_ALERT_COUNT = 63;
 
 export interface MatchAlert {
+  kind: UpcomingChange['kind'] | 'getReady';
   /** The clock reading at which it is due. No two alerts share one. */
   dueMs: number;
   /** The device time of `dueMs`. */
@@ -31,7 +32,7 @@ export function hasSubstitutes({ statuses, setup }: MatchState): boolean {
 
 function buildChangeAlert({ kind, dueMs, minute, change }: UpcomingChange, getName: GetPlayerName): AlertContent {
   const title = kind === 'sinBinReturn' ? 'Sin bin over' : `Change now · ${minute}′`;
-  return { dueMs, title, body: describeChange(change, getName) };
+  return { kind, dueMs, title, body: describeChange(change, getName) };
 }
 
 function listAlertContents(state: MatchState, { getName, hasGetReadyAlert }: AlertOptions): AlertContent[] {
@@ -42,8 +43,14 @@ function listAlertContents(state: MatchState, { getName, hasGetReadyAlert }: Ale
 
   const plannedAlerts = listAlertsOfKind('planned');
   const halfEndBody = listAlertsOfKind('break').at(0)?.body ?? 'Time is up. Stop the clock when the whistle goes.';
-  const halfEndAlert = { dueMs: getHalfEndMs(state), title: getHalfEndName(state), body: halfEndBody };
-  const getReadyAlerts = (hasGetReadyAlert ? plannedAlerts : []).map(({ dueMs, body }) => ({
+  const halfEndAlert: AlertContent = {
+    kind: 'break',
+    dueMs: getHalfEndMs(state),
+    title: getHalfEndName(state),
+    body: halfEndBody,
+  };
+  const getReadyAlerts = (hasGetReadyAlert ? plannedAlerts : []).map(({ dueMs, body }): AlertContent => ({
+    kind: 'getReady',
     dueMs: dueMs - MINUTE_MS,
     title: 'Get ready: change in 1 minute',
     body,

@@ -1,3 +1,4 @@
+import { LOGGED_EVENT_TYPES, type LoggedEventType } from '@/types/liveAction';
 import type { MatchEventType } from '@/types/record';
 import { compareLineups } from './lineup';
 import { getMatchMinute } from './matchClock';
@@ -37,6 +38,13 @@ export function recordLineup(state: MatchState, lineup: Lineup): MatchState {
 
 export function countEvents({ events }: MatchState, type: MatchEventType, playerId?: string): number {
   return events.filter((event) => event.type === type && (!playerId || event.playerId === playerId)).length;
+}
+
+export function listLoggedEvents({ events }: MatchState): (LiveEvent & { type: LoggedEventType })[] {
+  return events.flatMap((event) => {
+    const type = LOGGED_EVENT_TYPES.find((candidate) => candidate === event.type);
+    return type ? [{ ...event, type }] : [];
+  });
 }
 
 export function getScore(state: MatchState): { ourScore: number; theirScore: number } {

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { LineupChange } from '@/engine/rota/changes';
 import type { GetPlayerName } from '@/engine/rota/types';
 import type { LiveAction, LoggedEventType } from '@/types/liveAction';
+import type { UpcomingChange } from './forecast';
 import { isLastHalf } from './matchClock';
 import type { MatchState } from './MatchState';
 
@@ -43,6 +44,11 @@ export function getPhaseName(state: MatchState): string {
   if (state.phase === 'beforeKickOff') return 'Ready';
   if (state.phase === 'break') return getBreakName(state, state.halfIndex);
   return state.phase === 'paused' ? 'Paused' : getPeriodName(state);
+}
+
+export function describeNextChange(state: MatchState, { kind, minute }: UpcomingChange): string {
+  if (kind === 'break') return `${getHalfEndName(state)} change`;
+  return `${kind === 'sinBinReturn' ? 'Back from sin bin' : 'Next change'} · ${minute}′`;
 }
 
 /** Returns "On: Dev, Hana. Off: Ben, Finn.", followed by any change of keeper or position. */

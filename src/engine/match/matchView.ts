@@ -5,7 +5,7 @@ import { getNextDueMs } from './advanceMatch';
 import type { PlayerMinutes } from './computeMatchMinutes';
 import { forecastFullTime, listUpcomingChanges, type UpcomingChange } from './forecast';
 import { compareLineups } from './lineup';
-import { getHalfEndMs, MINUTE_MS, SECOND_MS } from './matchClock';
+import { getHalfEndMs, getHalfStartMs, MINUTE_MS, SECOND_MS } from './matchClock';
 import { getPlayerMinutes } from './matchResult';
 import type { MatchState } from './MatchState';
 import { resolveLineup } from './plannedChanges';
@@ -31,6 +31,8 @@ export interface MatchView {
   /** True while the coach is presumably still making `lastChange`. */
   isChangeDue: boolean;
   nextChange: UpcomingChange | null;
+  /** The clock reading of the latest substitution or the half's start, from which the countdown bar fills. */
+  spellStartMs: number;
   minutesByPlayerId: Record<string, PlayerMinutes | undefined>;
   /** The forecast full-time minutes of each player who is heading for less than half of their time. */
   underHalfForecasts: PlayerMinutes[];
@@ -64,6 +66,7 @@ export function buildMatchView(state: MatchState): MatchView {
     lastChange ? lastChange.minute * MINUTE_MS + DUE_CHANGE_MS : 0,
     (nextChange?.dueMs ?? getHalfEndMs(state)) - NEXT_CHANGE_NOTICE_MS,
   );
+  const lastSubstitutionMinute = state.events.filter((event) => event.type === 'sub').at(-1)?.minute ?? 0;
   const nextMinuteMs = (Math.floor(state.clockMs / MINUTE_MS) + 1) * MINUTE_MS;
   return {
     state,
@@ -72,6 +75,7 @@ export function buildMatchView(state: MatchState): MatchView {
     lastChange,
     isChangeDue: lastChange !== null && (state.phase === 'break' || state.clockMs < dueUntilMs),
     nextChange,
+    spellStartMs: Math.max(getHalfStartMs(state), lastSubstitutionMinute * MINUTE_MS),
     minutesByPlayerId: keyBy(getPlayerMinutes(state), (minutes) => minutes.playerId),
     underHalfForecasts: listUnderHalfForecasts(state),
   };

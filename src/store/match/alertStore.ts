@@ -44,7 +44,14 @@ export const alertStore: StoreDefinition<AlertState> = (store, { services, getSt
     return store
       .getState()
       .listDueAlerts()
-      .map(({ dueMs, ...content }) => ({ id: `match-${fixtureId}-${dueMs}`, fixtureId, ...content, ...getDelivery() }));
+      .map(({ dueMs, fireAt, title, body }) => ({
+        id: `match-${fixtureId}-${dueMs}`,
+        fixtureId,
+        fireAt,
+        title,
+        body,
+        ...getDelivery(),
+      }));
   }
 
   async function readPermissions(): Promise<AlertPermissions> {

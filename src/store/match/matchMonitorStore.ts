@@ -10,12 +10,17 @@ const TICK_INTERVAL_MS = 200;
 
 export interface MatchMonitorState {
   /** The latest alert that fell due while the app was in the foreground. */
-  announcedAlert: MatchAlert | null;
+  announcement: (MatchAlert & { fixtureId: string }) | null;
   /**
    * Keeps the live match, its clock and the pending alerts in step with the database, the preferences and the device
    * time. Called once, from the app root. Returns the function that stops it.
    */
   startMonitor(): () => void;
+}
+
+/** The scheduler suppresses a notification only while the app is active, so `inactive` counts as the background. */
+function isBackgroundStatus(status: typeof AppState.currentState): boolean {
+  return status === 'background' || status === 'inactive';
 }
 
 export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { services, revisionStore, getStore }) => {
@@ -30,10 +35,11 @@ export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { s
   function announceDueAlerts(): void {
     const [firedAlerts, laterAlerts] = partition(dueAlerts, (alert) => alert.fireAt <= services.clock.getNow());
     dueAlerts = laterAlerts;
-    const announcedAlert = firedAlerts.at(-1);
-    if (!announcedAlert || isInBackground) return;
+    const alert = firedAlerts.at(-1);
+    const { match } = getMatchState();
+    if (!alert || !match || isInBackground) return;
     if (isVibrationOn()) services.haptics.play('alert');
-    store.setState({ announcedAlert });
+    store.setState({ announcement: { ...alert, fixtureId: match.fixture.id } });
   }
 
   // The live screen shows a failed load itself, and the next tick repeats a failed clock update.
@@ -57,17 +63,17 @@ export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { s
 
   function handleAppState(status: AppStateStatus): void {
     announceDueAlerts();
-    isInBackground = status === 'background';
+    isInBackground = isBackgroundStatus(status);
     updateClock();
     syncWithMatch();
   }
 
   return {
-    announcedAlert: null,
+    announcement: null,
 
     startMonitor() {
       let isStopped = false;
-      isInBackground = AppState.currentState === 'background';
+      isInBackground = isBackgroundStatus(AppState.currentState);
       const appStateSubscription = AppState.addEventListener('change', handleAppState);
       const unsubscribeFunctions = [
         revisionStore.subscribe(loadMatch),

@@ -42,6 +42,12 @@ function floorToSecond(durationMs: number): number {
   return Math.floor(durationMs / SECOND_MS) * SECOND_MS;
 }
 
+/** Returns how far the device clock has moved back since it was last seen or stored; 0 if it has not. */
+function measureClockStep(match: LoadedMatch, lastSeenTime: number, now: number): number {
+  const stepMs = Math.max(lastSeenTime, match.log.at(-1)?.occurredAt ?? 0) - now;
+  return stepMs > CLOCK_STEP_TOLERANCE_MS ? stepMs : 0;
+}
+
 export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, services, revisionStore }) => {
   const enqueueTask = createTaskQueue();
   let loadedRevision = -1;
@@ -65,22 +71,17 @@ export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, s
     publishMatch(match);
   }
 
-  /** Returns how far the device clock has moved back since it was last seen or stored; 0 if it has not. */
-  function measureClockStep(match: LoadedMatch, now: number): number {
-    const stepMs = Math.max(lastSeenTime, match.log.at(-1)?.occurredAt ?? 0) - now;
-    return stepMs > CLOCK_STEP_TOLERANCE_MS ? stepMs : 0;
-  }
-
   /** Runs `write` on the live match, and resolves to the log entry that it added. */
   function changeMatch(write: MatchWrite): Promise<LiveLogEntry | null> {
     return enqueueTask(async () => {
       const now = services.clock.getNow();
+      const previousTime = lastSeenTime;
       let entryCount = 0;
       await commitMatch(async (connection) => {
         const match = await readMatch(connection);
         if (!match) return null;
         entryCount = match.log.length;
-        const stepMs = measureClockStep(match, now);
+        const stepMs = measureClockStep(match, previousTime, now);
         return write(connection, stepMs > 0 ? await shiftTimestamps(connection, match, -stepMs) : match, now);
       });
       lastSeenTime = now;
@@ -103,7 +104,7 @@ export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, s
     async updateClock() {
       const { match, clockMs: shownClockMs } = store.getState();
       const now = services.clock.getNow();
-      if (match && measureClockStep(match, now) > 0) {
+      if (match && measureClockStep(match, lastSeenTime, now) > 0) {
         await changeMatch(async (_connection, shiftedMatch) => shiftedMatch);
         return;
       }

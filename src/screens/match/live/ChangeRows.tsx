@@ -1,0 +1,100 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Icon, Text } from '@/components/ui';
+import type { LineupChange } from '@/engine/rota/changes';
+import type { GetPlayerName } from '@/engine/rota/types';
+import { spacing } from '@/theme';
+
+const MAX_FULL_ROW_COUNT = 3;
+const MAX_DENSE_COUNT = 6;
+
+interface ChangeRowsProps {
+  change: LineupChange;
+  getName: GetPlayerName;
+  /** Keeps to three lines of substitutions, by using two columns for a large change. */
+  isLimited?: boolean;
+}
+
+interface PlayerNameProps {
+  direction: 'on' | 'off';
+  name: string | null;
+  isDense: boolean;
+}
+
+function PlayerName({ direction, name, isDense }: PlayerNameProps): ReactElement {
+  const isOn = direction === 'on';
+  return (
+    <View style={[styles.name, isDense && styles.denseName]}>
+      {name && <Icon icon={isOn ? ArrowUp : ArrowDown} size={isDense ? 14 : 18} colour={isOn ? 'success' : 'danger'} />}
+      <Text
+        aria-label={name ? `${name} ${direction}` : undefined}
+        variant={isDense ? 'bodyStrong' : 'heading'}
+        numberOfLines={1}
+        isCompact
+        style={styles.text}
+      >
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsProps): ReactElement {
+  const isDense = isLimited && change.substitutions.length > MAX_FULL_ROW_COUNT;
+  const hasOverflow = isLimited && change.substitutions.length > MAX_DENSE_COUNT;
+  const substitutions = hasOverflow ? change.substitutions.slice(0, MAX_DENSE_COUNT - 1) : change.substitutions;
+  const keeperSubstitution = substitutions.find((item) => item.position === 'GK' && item.onPlayerId !== null);
+  // Dense rows have no position badge, so a new keeper is named with the moves.
+  const notes = [
+    ...(isDense && keeperSubstitution?.onPlayerId ? [`${getName(keeperSubstitution.onPlayerId)} to GK`] : []),
+    ...change.moves.map((move) => `${getName(move.playerId)} to ${move.toPosition}`),
+  ];
+  return (
+    <View style={styles.rows}>
+      {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
+        <View key={onPlayerId ?? offPlayerId} style={[styles.row, isDense && styles.denseRow]}>
+          <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} isDense={isDense} />
+          <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} isDense={isDense} />
+          {!isDense && (
+            <View style={styles.badge}>
+              <Badge label={position} tone={position} />
+            </View>
+          )}
+        </View>
+      ))}
+      {hasOverflow && (
+        <Text variant="captionStrong" colour="accent" isCompact style={[styles.row, styles.denseRow]}>
+          {`+${change.substitutions.length - substitutions.length} more`}
+        </Text>
+      )}
+      {notes.length > 0 && (
+        <View style={[styles.row, styles.notes]}>
+          <Icon icon={Shuffle} size={14} colour="textSecondary" />
+          <Text
+            variant="caption"
+            colour="textSecondary"
+            numberOfLines={isLimited ? 1 : undefined}
+            isCompact
+            style={styles.text}
+          >
+            {notes.join(' · ')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xxs },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  denseRow: { width: '50%', gap: spacing.xxs, paddingRight: spacing.xs },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  denseName: { gap: spacing.xxs },
+  text: { flexShrink: 1 },
+  badge: { minWidth: 46 },
+  notes: { paddingLeft: spacing.xxs },
+});

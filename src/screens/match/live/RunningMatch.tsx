@@ -1,0 +1,68 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
+import { useCallback, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertPermissionBanner } from '@/components/AlertPermissionBanner';
+import { hideToast } from '@/components/ui';
+import { hasSubstitutes } from '@/engine/match/listMatchAlerts';
+import { useServices } from '@/store/core/hooks';
+import type { ShownMatch } from '@/store/match/matchStore';
+import { createStylesHook, spacing } from '@/theme';
+import { Bench } from './Bench';
+import { ChangeCard } from './ChangeCard';
+import { EventButtons } from './EventButtons';
+import { LivePitch } from './LivePitch';
+import { MatchToolbar } from './MatchToolbar';
+import { PitchNotices } from './PitchNotices';
+import { Scoreboard } from './Scoreboard';
+import { OpenSheet } from './sheets/OpenSheet';
+import { useMatchControls } from './useMatchControls';
+
+function useScreenAwake(): void {
+  const { screenLock } = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      // A screen that dims loses nothing, so a refusal needs no message.
+      screenLock.keepAwake().catch(noop);
+      return () => void screenLock.allowSleep().catch(noop);
+    }, [screenLock]),
+  );
+}
+
+/** The middle scrolls only on a small phone; the score and the buttons always stay in view. */
+export function RunningMatch({ match }: { match: ShownMatch }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const props = { match, controls: useMatchControls(match) };
+  useScreenAwake();
+  // An Undo toast must not outlive the screen that it acts on.
+  useFocusEffect(useCallback(() => hideToast, []));
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Scoreboard {...props} />
+      <ScrollView
+        testID="live-match-body"
+        alwaysBounceVertical={false}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
+        {hasSubstitutes(match.state) && <AlertPermissionBanner />}
+        <ChangeCard {...props} />
+        <LivePitch {...props}>
+          <PitchNotices {...props} />
+        </LivePitch>
+        <Bench {...props} />
+      </ScrollView>
+      <EventButtons {...props} />
+      <MatchToolbar {...props} />
+      <OpenSheet {...props} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colours }) => ({
+  screen: { flex: 1, backgroundColor: colours.background },
+  body: { marginTop: 6 },
+  content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md },
+}));

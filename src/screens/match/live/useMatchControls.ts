@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showErrorToast, useAction } from '@/components/hooks/useAction';
+import { hideToast, showToast } from '@/components/ui';
+import { describeAction } from '@/engine/match/matchText';
+import type { StackRoutes } from '@/navigation/routes';
+import { useAppStore, useServices } from '@/store/core/hooks';
+import { matchStore, type ShownMatch } from '@/store/match/matchStore';
+import type { LiveAction, LiveLogEntry } from '@/types/liveAction';
+
+/** Puts a toast above the event buttons, so that Assist can follow Goal at once. */
+const TOAST_OFFSET = 160;
+
+/** The clock itself shows that these happened. */
+const UNCONFIRMED_ACTION_TYPES: readonly LiveAction['type'][] = ['pause', 'resume', 'startHalf'];
+
+export type MatchSheet =
+  | { type: 'goal' | 'assist' | 'penalty' | 'card' | 'injury' | 'arrival' | 'powerPlay' }
+  | { type: 'change' | 'endHalf' | 'clock' | 'events' | 'undo' | 'forecast' | 'menu' }
+  | { type: 'player' | 'swap' | 'replacement' | 'sinBin'; playerId: string }
+  | { type: 'emptySlot'; slotIndex: number };
+
+export interface MatchControls {
+  sheet: MatchSheet | null;
+  openSheet(sheet: MatchSheet): void;
+  closeSheet(): void;
+  /** Each of these closes the open sheet, and reports its outcome in a toast. */
+  performAction(action: LiveAction): void;
+  replan(): void;
+  undoAction(entry: LiveLogEntry): void;
+}
+
+export interface MatchProps {
+  match: ShownMatch;
+  controls: MatchControls;
+}
+
+export function useMatchControls({ fixture, getName }: ShownMatch): MatchControls {
+  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
+  const { haptics } = useServices();
+  const bottomOffset = useSafeAreaInsets().bottom + TOAST_OFFSET;
+  const storeAction = useAppStore(matchStore, (state) => state.performAction);
+  const storeReplan = useAppStore(matchStore, (state) => state.replan);
+  const storeUndo = useAppStore(matchStore, (state) => state.undoAction);
+  const [sheet, setSheet] = useState<MatchSheet | null>(null);
+
+  const undo = useAction(async (entry: LiveLogEntry) => {
+    setSheet(null);
+    await storeUndo(entry.sequence);
+    haptics.play('selection');
+    showToast({ tone: 'accent', message: `Undone. ${describeAction(entry.action, getName)}`, bottomOffset });
+  });
+
+  function confirmEntry(entry: LiveLogEntry | null): void {
+    if (!entry) return;
+    haptics.play('event');
+    if (UNCONFIRMED_ACTION_TYPES.includes(entry.action.type)) return hideToast();
+    const action = { label: 'Undo', onPress: () => undo.run(entry) };
+    showToast({ message: describeAction(entry.action, getName), action, bottomOffset });
+  }
+
+  const replan = useAction(async () => {
+    setSheet(null);
+    confirmEntry(await storeReplan());
+  });
+
+  const finishMatch = useAction(async (action: LiveAction) => {
+    await storeAction(action);
+    haptics.play('event');
+    navigation.replace('PostMatch', { fixtureId: fixture.id });
+  });
+
+  return {
+    sheet,
+    openSheet(nextSheet) {
+      // A toast is drawn above a sheet and would cover some of its players.
+      hideToast();
+      setSheet(nextSheet);
+    },
+    closeSheet: () => setSheet(null),
+    performAction(action) {
+      setSheet(null);
+      if (action.type === 'endHalf' && action.isMatchOver) finishMatch.run(action);
+      else storeAction(action).then(confirmEntry, showErrorToast);
+    },
+    replan: replan.run,
+    undoAction: undo.run,
+  };
+}
