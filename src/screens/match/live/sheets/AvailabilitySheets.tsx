@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Button, Notice, Sheet } from '@/components/ui';
 import { listBenchIds } from '@/engine/match/lineup';
 import { rankReplacements } from '@/engine/match/rankReplacements';
-import { useActiveTeam } from '@/store/useActiveTeam';
 import { POSITION_LABELS } from '@/utils/labels';
 import { getPlayerPosition, listBenchPlayers, listPitchPlayers, listPlayersWithStatus } from '../matchPlayers';
 import type { MatchProps } from '../useMatchControls';
@@ -72,13 +71,11 @@ export function ReplacementSheet({ match, controls, playerId }: MatchProps & { p
 export function ArrivalSheet(props: MatchProps): ReactElement {
   const { match, controls } = props;
   const navigation = useNavigation();
-  // The player form adds to the active team.
-  const canAddPlayer = useActiveTeam()?.id === match.team.id;
   const players = [...listPlayersWithStatus(match, 'expected'), ...listPlayersWithStatus(match, undefined)];
 
   function addPlayer(): void {
     controls.closeSheet();
-    navigation.navigate('PlayerForm', {});
+    navigation.navigate('PlayerForm', { teamId: match.team.id });
   }
 
   return (
@@ -91,9 +88,7 @@ export function ArrivalSheet(props: MatchProps): ReactElement {
         onSelect={(playerId) => controls.performAction({ type: 'lateArrival', playerId })}
       />
       <InjuredPlayers {...props} />
-      {canAddPlayer && (
-        <Button label="Add a new player" icon={Plus} variant="secondary" size="small" onPress={addPlayer} />
-      )}
+      <Button label="Add a new player" icon={Plus} variant="secondary" size="small" onPress={addPlayer} />
     </Sheet>
   );
 }
