@@ -17,3 +17,9 @@ export function listFormations(format: number): Formation[] {
 export function hasKeeperSlot(formation: Formation): boolean {
   return formation.slots.some((slot) => slot.position === 'GK');
 }
+
+/** Returns the share of the pitch's width that a slot's marker can take without touching the others in its line. */
+export function getMarkerWidthShare({ slots }: Formation, slotIndex: number): number {
+  const lineSize = slots.filter((slot) => slot.y === slots[slotIndex].y).length;
+  return Math.min(0.3, 0.95 / lineSize);
+}
