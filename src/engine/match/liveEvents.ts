@@ -36,7 +36,12 @@ export function recordLineup(state: MatchState, lineup: Lineup): MatchState {
   return events.reduce(appendEvent, { ...state, lineup });
 }
 
-export function countEvents({ events }: MatchState, type: MatchEventType, playerId?: string): number {
+/** A live match or a stored record. */
+interface EventLog {
+  readonly events: readonly Pick<LiveEvent, 'type' | 'playerId'>[];
+}
+
+export function countEvents({ events }: EventLog, type: MatchEventType, playerId?: string): number {
   return events.filter((event) => event.type === type && (!playerId || event.playerId === playerId)).length;
 }
 
@@ -47,7 +52,7 @@ export function listLoggedEvents({ events }: MatchState): (LiveEvent & { type: L
   });
 }
 
-export function getScore(state: MatchState): { ourScore: number; theirScore: number } {
+export function getScore(state: EventLog): { ourScore: number; theirScore: number } {
   return {
     ourScore: countEvents(state, 'goal') + countEvents(state, 'penaltyScored'),
     theirScore: countEvents(state, 'goalAgainst'),
