@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Competition } from '@/types/fixture';
 
 export type TabRoutes = {
   Fixtures: undefined;
@@ -16,7 +17,7 @@ export type StackRoutes = {
   PlayerForm: { teamId: string } | { playerId: string };
   PasteSquad: { teamId: string };
   PlayerProfile: { playerId: string; seasonId?: string };
-  FixtureForm: { fixtureId?: string; tournamentDayId?: string };
+  FixtureForm: { fixtureId?: string; tournamentDayId?: string; competition?: Competition };
   FixtureDetail: { fixtureId: string };
   TournamentDayForm: { tournamentDayId?: string };
   TournamentDay: { tournamentDayId: string };

@@ -37,7 +37,10 @@ export const fixtureSchema = z.object({
   format: formatSchema,
   formationId: z.string(),
   halves: z.int().min(1).max(LIMITS.halfCount),
-  halfLength: z.int().min(1).max(LIMITS.halfLength),
+  halfLength: z
+    .int()
+    .min(1, 'A half is at least 1 minute.')
+    .max(LIMITS.halfLength, `A half can be up to ${LIMITS.halfLength} minutes.`),
   competition: z.enum(COMPETITIONS),
   status: z.enum(FIXTURE_STATUSES),
   /** The scores and `playedHalfMinutes` are null until the match has a record. */
