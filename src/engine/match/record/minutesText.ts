@@ -1,0 +1,66 @@
+import { compact, sumBy } from 'es-toolkit';
+import type { GetPlayerName } from '@/engine/rota/types';
+import type { PlayerMatch } from '@/types/record';
+import { saveEvent } from './editEvents';
+import { setEvents } from './editRecord';
+import type { EventDraft } from './eventDraft';
+import { isLineupChange } from './eventRules';
+import { getCreditedMinutes, type MatchRecord } from './MatchRecord';
+import { isTimelineComplete } from './recordMinutes';
+
+/** Returns "Started · 25 min in goal", or an empty string when there is nothing to add to the minutes. */
+export function describeRole({ started, keeperMinutes, possibleMinutes }: PlayerMatch, matchMinutes: number): string {
+  return compact([
+    started && 'Started',
+    keeperMinutes > 0 && `${keeperMinutes} min in goal`,
+    possibleMinutes < matchMinutes && `Available for ${possibleMinutes} min`,
+  ]).join(' · ');
+}
+
+export function describePlanDifference(minutesPlayed: number, plannedMinutes: number): string {
+  if (minutesPlayed === plannedMinutes) return 'as planned';
+  return `${Math.abs(minutesPlayed - plannedMinutes)} min ${minutesPlayed > plannedMinutes ? 'over' : 'under'} plan`;
+}
+
+/** Returns a warning for each total that does not fit the match. */
+export function listTotalWarnings({ fixture, playerMatches }: MatchRecord): string[] {
+  const creditedMinutes = getCreditedMinutes(fixture);
+  const expectedTotal = fixture.format * creditedMinutes;
+  const playedTotal = sumBy(playerMatches, (row) => row.minutesPlayed);
+  const keeperTotal = sumBy(playerMatches, (row) => row.keeperMinutes);
+  const possibleReason = playedTotal < expectedTotal ? 'you played short' : 'you had an extra player on';
+  return compact([
+    playedTotal !== expectedTotal &&
+      `The minutes add up to ${playedTotal}, but ${fixture.format} players for ${creditedMinutes} min is ${expectedTotal}. That’s fine if ${possibleReason}.`,
+    keeperTotal > creditedMinutes && `Time in goal adds up to ${keeperTotal} min in a ${creditedMinutes} min match.`,
+  ]);
+}
+
+/** Returns "Ben: 35 → 30 min played" for each player whose minutes differ between two versions of a record. */
+export function listMinuteChanges(before: MatchRecord, after: MatchRecord, getName: GetPlayerName): string[] {
+  const fieldLabels = [
+    ['minutesPlayed', 'played'],
+    ['keeperMinutes', 'in goal'],
+    ['possibleMinutes', 'available'],
+  ] as const;
+  return before.playerMatches.flatMap((row, index) => {
+    const nextRow = after.playerMatches[index];
+    const changes = fieldLabels
+      .filter(([field]) => row[field] !== nextRow[field])
+      .map(([field, label]) => `${row[field]} → ${nextRow[field]} min ${label}`);
+    return changes.length > 0 ? [`${getName(row.playerId)}: ${changes.join(', ')}`] : [];
+  });
+}
+
+/** Says what saving `draft` would do to the players' minutes; null when there is nothing to say. */
+export function describeMinutesEffect(record: MatchRecord, draft: EventDraft, getName: GetPlayerName): string | null {
+  const events = saveEvent(record.events, draft, { fixtureId: record.fixture.id, createId: () => 'unsaved' });
+  const changes = listMinuteChanges(record, setEvents(record, events), getName);
+  if (changes.length > 0) return changes.join('\n');
+  if (draft.type === 'red' && draft.minute === null)
+    return 'Add the minute to take the rest of the match off their time.';
+  if (isLineupChange(draft.type) && !isTimelineComplete(record)) {
+    return 'This match’s minutes were entered as totals, so a change doesn’t move them. Edit them under Minutes.';
+  }
+  return null;
+}

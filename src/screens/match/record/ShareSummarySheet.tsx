@@ -1,0 +1,33 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useAction } from '@/components/hooks/useAction';
+import { Button, Card, ListCard, Sheet, SwitchRow, Text } from '@/components/ui';
+import { formatMatchSummary } from '@/engine/share/matchSummary';
+import { useServices } from '@/store/core/hooks';
+import type { RecordView } from './useRecordView';
+
+export function ShareSummarySheet({ view, onClose }: { view: RecordView; onClose(): void }): ReactElement {
+  const { files } = useServices();
+  const [isScoreIncluded, setIsScoreIncluded] = useState(false);
+  const summary = formatMatchSummary(view.record, { teamName: view.team.name, getName: view.getName, isScoreIncluded });
+  const share = useAction(async () => {
+    await files.shareText(summary);
+    onClose();
+  });
+  return (
+    <Sheet title="Share a summary" subtitle="Ratings and notes are never included." onClose={onClose}>
+      <ListCard>
+        <SwitchRow
+          title="Add the score and scorers"
+          subtitle="In England, results for under-7s to under-11s must not be published."
+          value={isScoreIncluded}
+          onChange={setIsScoreIncluded}
+        />
+      </ListCard>
+      <Card>
+        <Text variant="caption">{summary}</Text>
+      </Card>
+      <Button label="Share as text" icon={Share} isBusy={share.isRunning} onPress={share.run} />
+    </Sheet>
+  );
+}
