@@ -1,4 +1,4 @@
-import { clamp, compact, escape, range, sumBy } from 'es-toolkit';
+import { clamp, compact, escape, sumBy } from 'es-toolkit';
 import { getFormation, getMarkerWidthShare } from '@/engine/formations';
 import { findAssignment, listChanges, type RotaChange } from '@/engine/rota/changes';
 import { getPlayedMinutes } from '@/engine/rota/summary';
@@ -18,7 +18,7 @@ import { SHEET_SIZES, TEAM_SHEET_CSS } from './teamSheetCss';
 // Lengths are in millimetres. Nothing can be measured before printing, so the sizes that keep the sheet on one page
 // follow from the number of rows and characters.
 const MAX_FONT_SIZE = 3.4;
-const MIN_CHANGES_FONT_SIZE = 1.7;
+const CHANGES_FONT_SIZES = [3.4, 3.1, 2.8, 2.5, 2.3, 2.1, 1.9, 1.7];
 const MAX_ROW_HEIGHT = 8;
 const MIN_ROW_HEIGHT = 2.4;
 const PREFERRED_GRID_HEIGHT = 104;
@@ -63,7 +63,7 @@ function describePairs({ substitutions, moves }: RotaChange, getName: GetPlayerN
 
 /** Returns the largest font size at which `texts` fit `maxHeight`, one table row each; undefined if none is legible. */
 function findChangesFontSize(texts: readonly string[], maxHeight: number): number | undefined {
-  return range(MAX_FONT_SIZE, MIN_CHANGES_FONT_SIZE, -0.1).find((fontSize) => {
+  return CHANGES_FONT_SIZES.find((fontSize) => {
     const lineLength = (SHEET_SIZES.changesWidth / fontSize - 3) / CHARACTER_WIDTH_IN_EM;
     return sumBy(texts, (text) => (Math.ceil(text.length / lineLength) * 1.25 + 0.6) * fontSize + 0.3) <= maxHeight;
   });
@@ -79,7 +79,7 @@ function renderChanges(plan: SharedPlan, getName: GetPlayerName): string {
     ({ minute }, index) =>
       `<tr><th>${formatChangeMinute(plan.fixture, minute)}</th><td>${escape(texts[index])}</td></tr>`,
   );
-  return `<table style="font-size: ${fontSize.toFixed(1)}mm">${rows.join('')}</table>`;
+  return `<table style="font-size: ${fontSize}mm">${rows.join('')}</table>`;
 }
 
 function renderGrid(plan: SharedPlan, getName: GetPlayerName): string {

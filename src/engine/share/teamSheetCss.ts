@@ -3,7 +3,7 @@ export const SHEET_SIZES = {
   contentHeight: 232,
   contentWidth: 186,
   pitchWidth: 72,
-  pitchHeight: 72,
+  pitchHeight: 84,
   changesWidth: 108,
   nameColumnWidth: 30,
   totalColumnWidth: 9,
