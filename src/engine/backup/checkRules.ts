@@ -61,15 +61,19 @@ function checkMinutes(tables: BackupTables): void {
   checkTable(tables, 'playerMatches', (row) => findMinutesFault(row, minutesByFixtureId.get(row.fixtureId) ?? 0));
 }
 
-function checkLiveMatch(tables: BackupTables): void {
-  checkTable(tables, 'fixtures', ({ id, status }) => {
-    if (status !== 'live') return null;
-    const [firstEntry] = sortBy(
-      tables.liveLogEntries.filter(({ fixtureId }) => fixtureId === id),
-      ['sequence'],
-    );
-    return firstEntry?.action.type === 'kickOff' ? null : 'is live but has no kick-off';
-  });
+/** The live screen replays the log over the plan, so both must be whole. */
+function findLiveMatchFault(tables: BackupTables, fixture: Fixture): string | null {
+  const log = sortBy(
+    tables.liveLogEntries.filter(({ fixtureId }) => fixtureId === fixture.id),
+    ['sequence'],
+  );
+  const firstAction = log.at(0)?.action;
+  if (firstAction?.type !== 'kickOff') return 'is live but has no kick-off';
+  if (log.some(({ sequence }, index) => sequence !== index)) return 'is live but some of its steps are missing';
+  const hasUnknownSlot = tables.rotaSegments
+    .filter(({ fixtureId, version }) => fixtureId === fixture.id && version === firstAction.planVersion)
+    .some(({ assignments }) => assignments.some(({ slotIndex }) => slotIndex >= fixture.format));
+  return hasUnknownSlot ? 'is live with a line-up that doesn’t fit its formation' : null;
 }
 
 function checkLimits(tables: BackupTables): void {
@@ -102,6 +106,6 @@ export function checkRules(tables: BackupTables): void {
   checkTable(tables, 'rotaSettings', findScheduleFault);
   checkTable(tables, 'rotaSegments', findSegmentFault);
   checkMinutes(tables);
-  checkLiveMatch(tables);
+  checkTable(tables, 'fixtures', (fixture) => (fixture.status === 'live' ? findLiveMatchFault(tables, fixture) : null));
   checkLimits(tables);
 }

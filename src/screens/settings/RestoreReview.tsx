@@ -49,6 +49,7 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactEl
         title: 'Replace everything?',
         message: describeLoss(teams, liveOpponent),
         confirmLabel: 'Replace everything',
+        cancelLabel: 'Keep my data',
         isDestructive: true,
       }));
     if (isConfirmed) restore.run();

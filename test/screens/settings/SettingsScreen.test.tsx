@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import packageJson from '../../../package.json';
+import { renderApp } from '../../renderApp';
+import { openSettings, pressButton } from './openSettings';
+
+test('shows the version of package.json', async () => {
+  await openSettings({});
+
+  expect(await screen.findByText(`Evenside ${packageJson.version}`)).toBeOnTheScreen();
+});
+
+test('keeps the chosen appearance after a restart', async () => {
+  const app = await openSettings({});
+  await app.user.press(await screen.findByRole('radio', { name: 'Light' }));
+
+  await app.restartApp();
+  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByRole('radio', { name: 'Light' })).toBeChecked();
+});
+
+test('opens a team for editing', async () => {
+  const app = await openSettings({});
+
+  await pressButton(app, 'Edit Riverside U10');
+
+  expect(await screen.findByLabelText('Team name')).toHaveDisplayValue('Riverside U10');
+});
+
+test('offers a restore and a new team, but no seasons, while there is no team', async () => {
+  const app = await renderApp();
+  await pressButton(app, 'Back');
+
+  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByText('Restore your teams from a file')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add team' })).toBeOnTheScreen();
+  expect(screen.queryByText('Seasons')).toBeNull();
+});
