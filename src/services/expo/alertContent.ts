@@ -1,3 +1,4 @@
+import { isNull, omitBy } from 'es-toolkit';
 import {
   AndroidImportance,
   AndroidNotificationPriority,
@@ -58,7 +59,8 @@ export function buildContent(alert: ScheduledAlert): NotificationContentInput {
     title: alert.title,
     body: alert.body,
     // iOS reports a pending trigger as an interval, so `fireAt` can only be read back from here.
-    data: { ...alert },
+    // It stores `data` as a property list, which has no null.
+    data: omitBy({ ...alert }, isNull),
     sound: getSound(alert),
     interruptionLevel: 'timeSensitive',
     // Android 7 has no channels and reads these two from the notification.
