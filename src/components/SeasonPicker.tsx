@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTeamSeasons } from '@/store/useActiveTeam';
 import type { Season } from '@/types/team';
 import { formatStoredDate } from '@/utils/dates';
-import { Chip, ListCard, RadioRow, Sheet } from './ui';
+import { Button, Chip, ListCard, RadioRow, Sheet } from './ui';
 
 export interface SeasonChoice {
   seasons: readonly Season[];
@@ -22,14 +23,19 @@ function formatDateRange({ startDate, endDate }: Season): string {
   return [startDate, endDate].map((date) => formatStoredDate(date, 'D MMM YYYY')).join(' – ');
 }
 
-/** Shows nothing while the team has a single season. */
 export function SeasonPicker({ seasons, season, chooseSeason }: SeasonChoice): ReactElement | null {
+  const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!season || seasons.length < 2) return null;
+  if (!season) return null;
 
   function selectSeason(seasonId: string): void {
     setIsSheetOpen(false);
     chooseSeason(seasonId);
+  }
+
+  function openSeasons(): void {
+    setIsSheetOpen(false);
+    navigation.navigate('Seasons');
   }
 
   return (
@@ -54,6 +60,7 @@ export function SeasonPicker({ seasons, season, chooseSeason }: SeasonChoice): R
               />
             ))}
           </ListCard>
+          <Button label="Edit seasons" variant="secondary" onPress={openSeasons} />
         </Sheet>
       )}
     </>

@@ -85,6 +85,14 @@ export const scenes: Scene[] = [
   ...listPlayerScenes('typical', SEASON, /^Kai,/),
   ...listPlayerScenes('overfull', OVERFULL, /^Bartholomew/),
   {
+    name: 'stats-season-sheet',
+    query: SEASON,
+    async steps(page) {
+      await openTab(page, 'Stats');
+      await pressButton(page, /change season$/);
+    },
+  },
+  {
     name: 'stats-scrolled',
     query: SEASON,
     async steps(page) {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PlayerAvatar } from '@/components/PlayerAvatar';
-import { Badge, ProgressBar, Text, Touchable } from '@/components/ui';
 import type { LedgerEntry } from '@/engine/fairness/ledger';
 import { formatDeficit, formatShare } from '@/engine/fairness/ledgerLabels';
-import { spacing } from '@/theme';
 import { formatCount } from '@/utils/labels';
+import { ShareRow } from './ShareRow';
 
 interface LedgerRowProps {
   entry: LedgerEntry;
@@ -27,37 +25,16 @@ export function LedgerRow({ entry, medianShare, onPress }: LedgerRowProps): Reac
   const details = listDetails(entry);
   const description = [player.name, ...(isFlagged ? ['flagged'] : []), formatShare(entry.share), status, ...details];
   return (
-    <Touchable aria-label={description.join(', ')} feedback="dim" onPress={onPress} style={styles.row}>
-      <PlayerAvatar player={player} />
-      <View style={styles.body}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={1} isCompact style={styles.name}>
-            {player.name}
-          </Text>
-          {isFlagged || player.archived ? (
-            <Badge label={status} tone={isFlagged ? 'warning' : undefined} />
-          ) : (
-            <Text variant="caption" colour="textSecondary" isCompact>
-              {status}
-            </Text>
-          )}
-        </View>
-        <ProgressBar fraction={entry.share} tone={isFlagged ? 'warning' : 'accent'} markerFraction={medianShare} />
-        <Text variant="small" colour="textSecondary">
-          {details.join(' · ')}
-        </Text>
-      </View>
-      <Text variant="figure" colour={isFlagged ? 'warning' : 'text'} align="right" isCompact style={styles.share}>
-        {formatShare(entry.share)}
-      </Text>
-    </Touchable>
+    <ShareRow
+      leading={<PlayerAvatar player={player} />}
+      title={player.name}
+      status={status}
+      details={details}
+      share={entry.share}
+      medianShare={medianShare}
+      isFlagged={isFlagged}
+      accessibilityLabel={description.join(', ')}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingVertical: spacing.sm },
-  body: { flex: 1, gap: 5 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
-  share: { minWidth: 42 },
-});

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DateBlock } from '@/components/DateBlock';
-import { ProgressBar, Text, Touchable } from '@/components/ui';
-import { formatShare } from '@/engine/fairness/ledgerLabels';
 import { getMatchShare } from '@/engine/stats/playerHistory';
 import type { PlayerHistoryEntry } from '@/types/stats';
 import { formatStoredDate } from '@/utils/dates';
 import { COMPETITION_LABELS } from '@/utils/labels';
+import { ShareRow } from './ShareRow';
 
 interface MatchShareRowProps {
   match: PlayerHistoryEntry;
-  markerFraction: number | undefined;
+  medianShare: number | undefined;
   onPress(): void;
 }
 
@@ -19,8 +17,7 @@ function describeRole({ started, minutesPlayed }: PlayerHistoryEntry): string {
   return started ? 'Started' : 'Came on';
 }
 
-export function MatchShareRow({ match, markerFraction, onPress }: MatchShareRowProps): ReactElement {
-  const share = getMatchShare(match);
+export function MatchShareRow({ match, medianShare, onPress }: MatchShareRowProps): ReactElement {
   const minutes = `${match.minutesPlayed} of ${match.possibleMinutes} min`;
   const details = [
     COMPETITION_LABELS[match.competition],
@@ -29,33 +26,15 @@ export function MatchShareRow({ match, markerFraction, onPress }: MatchShareRowP
   ];
   const description = [match.opponent, formatStoredDate(match.kickOff, 'D MMMM'), minutes, ...details];
   return (
-    <Touchable aria-label={description.join(', ')} feedback="dim" onPress={onPress} style={styles.row}>
-      <DateBlock date={match.kickOff} />
-      <View style={styles.body}>
-        <View style={styles.titleLine}>
-          <Text variant="bodyStrong" numberOfLines={1} isCompact style={styles.opponent}>
-            {match.opponent}
-          </Text>
-          <Text variant="caption" colour="textSecondary" isCompact>
-            {minutes}
-          </Text>
-        </View>
-        <ProgressBar fraction={share} markerFraction={markerFraction} />
-        <Text variant="small" colour="textSecondary">
-          {details.join(' · ')}
-        </Text>
-      </View>
-      <Text variant="figure" align="right" isCompact style={styles.share}>
-        {formatShare(share)}
-      </Text>
-    </Touchable>
+    <ShareRow
+      leading={<DateBlock date={match.kickOff} />}
+      title={match.opponent}
+      status={minutes}
+      details={details}
+      share={getMatchShare(match)}
+      medianShare={medianShare}
+      accessibilityLabel={description.join(', ')}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingVertical: 8 },
-  body: { flex: 1, gap: 5 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  opponent: { flex: 1 },
-  share: { minWidth: 42 },
-});

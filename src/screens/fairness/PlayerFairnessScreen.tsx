@@ -39,7 +39,7 @@ function MatchList({ playerSeason, entry }: { playerSeason: PlayerSeason; entry:
         <ListCardItem index={index} itemCount={history.length}>
           <MatchShareRow
             match={item}
-            markerFraction={markerFraction}
+            medianShare={markerFraction}
             onPress={() => navigation.navigate('MatchRecord', { fixtureId: item.fixtureId })}
           />
         </ListCardItem>

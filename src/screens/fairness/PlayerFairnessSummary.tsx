@@ -11,7 +11,8 @@ function describeEntry(entry: LedgerEntry, isSeasonOver: boolean): StatusHeadlin
   if (entry.player.archived)
     return { status: 'archived', title: 'Archived', message: `${played} No longer part of the median.` };
   const deficit = formatDeficit(entry.deficitMinutes);
-  if (!entry.isFlagged) return { status: 'onTrack', title: `On track: ${deficit}`, message: played };
+  if (!entry.isFlagged)
+    return { status: 'onTrack', title: 'On track', message: `${played} Against the median: ${deficit}.` };
   return {
     status: 'flagged',
     title: deficit,

@@ -1,18 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { PlayerAvatar } from '@/components/PlayerAvatar';
 import { Badge, Card, FigureTile, FigureTileRow, Text } from '@/components/ui';
 import type { PlayerFigures } from '@/engine/stats/playerStats';
-import { spacing } from '@/theme';
+import { createStylesHook, radius, spacing } from '@/theme';
 import type { Player } from '@/types/player';
 
 const AVATAR_SIZE = 72;
 
 export function PlayerHeaderCard({ player, figures }: { player: Player; figures: PlayerFigures }): ReactElement {
+  const styles = useStyles();
   return (
     <Card variant="raised">
       <View style={styles.identity}>
-        <PlayerAvatar player={player} size={AVATAR_SIZE} placeholder="initials" />
+        <View>
+          <PlayerAvatar player={player} size={AVATAR_SIZE} placeholder="initials" />
+          {player.number !== null && (
+            <View accessible aria-label={`Shirt number ${player.number}`} style={styles.number}>
+              <Text variant="figureSmall" colour="onFill" isCompact>
+                {player.number}
+              </Text>
+            </View>
+          )}
+        </View>
         <View style={styles.details}>
           <Text role="heading" variant="title" isCompact>
             {player.name}
@@ -29,11 +39,6 @@ export function PlayerHeaderCard({ player, figures }: { player: Player; figures:
             Ability {player.ability} of 5
           </Text>
         </View>
-        {player.number !== null && (
-          <Text aria-label={`Shirt number ${player.number}`} variant="figureDisplay" colour="accent" isCompact>
-            {player.number}
-          </Text>
-        )}
       </View>
       <FigureTileRow>
         <FigureTile label="Played" value={figures.appearances} />
@@ -44,8 +49,19 @@ export function PlayerHeaderCard({ player, figures }: { player: Player; figures:
   );
 }
 
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingBottom: spacing.sm },
+const useStyles = createStylesHook(({ colours }) => ({
+  number: {
+    position: 'absolute',
+    right: -spacing.xxs,
+    bottom: -spacing.xxs,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colours.accent,
+  },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
   details: { flex: 1, gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-});
+}));

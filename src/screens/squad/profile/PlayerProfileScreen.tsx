@@ -81,12 +81,7 @@ export function PlayerProfileScreen({ route, navigation }: StackScreenProps<'Pla
     </>
   );
   return (
-    <StackScreen
-      title="Player"
-      subtitle={seasonChoice.seasons.length === 1 ? seasonChoice.season?.name : undefined}
-      actions={actions}
-      isScrollable={!playerSeason}
-    >
+    <StackScreen title="Player" actions={actions} isScrollable={!playerSeason}>
       {playerSeason ? <ProfileList playerSeason={playerSeason} /> : <PendingState {...loadResult} />}
     </StackScreen>
   );
