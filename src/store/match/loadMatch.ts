@@ -23,7 +23,7 @@ import type { Team } from '@/types/team';
 export interface LoadedMatch {
   fixture: Fixture;
   team: Team;
-  /** The active squad, and anyone who was archived during the match. */
+  /** The active squad, absent players included. */
   players: Player[];
   getName: GetPlayerName;
   /** Empty before kick-off. */
@@ -51,7 +51,7 @@ async function loadSquad(
   { fixture, log, loggedState }: Pick<LoadedMatch, 'fixture' | 'log' | 'loggedState'>,
 ): Promise<LoadedMatch> {
   const allPlayers = await selectPlayers(connection, fixture.teamId);
-  const players = allPlayers.filter((player) => !player.archived || player.id in loggedState.statuses);
+  const players = allPlayers.filter((player) => !player.archived);
   const shortNames = getShortNames(players);
   const getName = (playerId: string) => shortNames.get(playerId) ?? 'Player';
   return { fixture, log, loggedState, players, getName, team: await selectTeam(connection, fixture.teamId) };
