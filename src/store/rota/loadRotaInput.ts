@@ -9,11 +9,11 @@ import type { Fixture, FixturePlayer } from '@/types/fixture';
 import { KEEPER_CREDIT_WEIGHTS } from '@/types/team';
 import { loadLedger } from '../fairness/loadLedger';
 import { loadDayTotals } from './loadDayTotals';
-import { loadRotaOptions } from './loadRotaOptions';
+import { fitRotaOptions, loadRotaOptions } from './loadRotaOptions';
 import { toRotaPlayer } from './toRotaPlayer';
 
 export interface RotaInputOverrides {
-  /** Defaults to the result of `loadRotaOptions`. */
+  /** Defaults to the result of `loadRotaOptions`. Either is fitted to the fixture. */
   settings?: RotaOptions;
   /** Defaults to the stored rota's seed. */
   seed?: number;
@@ -33,6 +33,8 @@ export async function loadRotaInput(
   overrides: RotaInputOverrides = {},
 ): Promise<RotaInput> {
   const players = overrides.players ?? (await selectFixturePlayers(connection, fixture));
+  const presentPlayers = players.filter((player) => player.present);
+  const settings = overrides.settings ?? (await loadRotaOptions(connection, fixture, players));
   const { teamId, seasonId, tournamentDayId } = fixture;
   const team = await selectTeam(connection, teamId);
   const ledger = await loadLedger(connection, { teamId, seasonId, excludedTournamentDayId: tournamentDayId });
@@ -41,14 +43,12 @@ export async function loadRotaInput(
     slots: getFormation(fixture.formationId).slots.map((slot) => slot.position),
     halves: fixture.halves,
     halfLength: fixture.halfLength,
-    settings: overrides.settings ?? (await loadRotaOptions(connection, fixture, players)),
-    players: players
-      .filter((player) => player.present)
-      .map((player) => ({
-        ...toRotaPlayer(player, fixture),
-        season: findLedgerEntry(ledger, player.id),
-        day: dayTotals[player.id],
-      })),
+    settings: fitRotaOptions(settings, fixture, presentPlayers),
+    players: presentPlayers.map((player) => ({
+      ...toRotaPlayer(player, fixture),
+      season: findLedgerEntry(ledger, player.id),
+      day: dayTotals[player.id],
+    })),
     seed: overrides.seed ?? (await selectRota(connection, fixture.id))?.seed ?? getFirstSeed(fixture),
     keeperCreditWeight: KEEPER_CREDIT_WEIGHTS[team.keeperCredit],
   };

@@ -38,18 +38,22 @@ async function inheritRotaOptions(
   return { ...omit(latest, ['fixtureId']), ...(await inheritKeeperOptions(connection, fixture, players)) };
 }
 
-/**
- * Returns the fixture's own settings, else the team's last, else the defaults, fitted to its length and to who is
- * present. `players` includes the absent ones. `keeperIds` is incomplete where the coach must still choose.
- */
+/** Returns the fixture's own settings, else the team's last, else the defaults. `players` includes the absent ones. */
 export async function loadRotaOptions(
   connection: SqlConnection,
   fixture: Fixture,
   players: readonly FixturePlayer[],
 ): Promise<RotaOptions> {
   const own = await selectRotaSettings(connection, fixture.id);
-  const options = own ? omit(own, ['fixtureId']) : await inheritRotaOptions(connection, fixture, players);
-  const presentPlayers = players.filter((player) => player.present);
+  return own ? omit(own, ['fixtureId']) : inheritRotaOptions(connection, fixture, players);
+}
+
+/** Fits `options` to the fixture's length and to who is present. `keeperIds` is incomplete if the coach must choose. */
+export function fitRotaOptions(
+  options: RotaOptions,
+  fixture: Fixture,
+  presentPlayers: readonly FixturePlayer[],
+): RotaOptions {
   return {
     ...options,
     keeperIds: resolveKeepers(options, presentPlayers).keeperIds,

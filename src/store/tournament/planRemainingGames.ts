@@ -1,17 +1,16 @@
-import { selectFixturePlayers } from '@/database/queries/availability';
 import { selectTournamentGames } from '@/database/queries/fixtures';
 import { selectRota } from '@/database/queries/rotas';
 import { selectPlannedSegments } from '@/database/queries/rotaSegments';
 import type { SqlConnection } from '@/database/SqlConnection';
-import { getMatchMinutes, isAwaitingKickOff } from '@/engine/fixtures/fixtureFacts';
+import { isAwaitingKickOff } from '@/engine/fixtures/fixtureFacts';
 import { planTournamentDay, type TournamentGame } from '@/engine/rota/planTournamentDay';
-import { resolveKeepers } from '@/engine/rota/settings';
 import type { RotaInput, RotaOptions } from '@/engine/rota/types';
 import { UserError } from '@/types/errors';
 import type { Fixture } from '@/types/fixture';
 import { loadFixtureSummaries } from '../fixtures/loadFixtureSummaries';
 import { loadDayTotals } from '../rota/loadDayTotals';
 import { loadRotaInput } from '../rota/loadRotaInput';
+import { mustChooseKeeper } from '../rota/loadRotaPlan';
 import { saveRota } from '../rota/saveRota';
 
 /** Thrown when neither the settings nor the GK listings settle who goes in goal in one of the day's games. */
@@ -33,22 +32,9 @@ interface RemainingGame extends TournamentGame {
   fixture: Fixture;
 }
 
-async function loadGameInput(connection: SqlConnection, fixture: Fixture, settings?: RotaOptions): Promise<RotaInput> {
-  if (!settings) return loadRotaInput(connection, fixture);
-  const players = (await selectFixturePlayers(connection, fixture)).filter((player) => player.present);
-  const fittedSettings = {
-    ...settings,
-    keeperIds: resolveKeepers(settings, players).keeperIds,
-    customChanges: settings.customChanges?.filter((minute) => minute < getMatchMinutes(fixture)) ?? null,
-  };
-  return loadRotaInput(connection, fixture, { settings: fittedSettings });
-}
-
 function checkGameInput(fixture: Fixture, input: RotaInput): void {
   if (input.players.length === 0) throw new UserError(`Tick who’s playing against ${fixture.opponent} first.`);
-  if (input.slots.includes('GK') && resolveKeepers(input.settings, input.players).mustChoose) {
-    throw new KeeperChoiceError(fixture);
-  }
+  if (mustChooseKeeper(input)) throw new KeeperChoiceError(fixture);
 }
 
 async function savePlans(connection: SqlConnection, games: readonly RemainingGame[], now: number): Promise<void> {
@@ -71,7 +57,7 @@ export async function planRemainingGames(
 ): Promise<void> {
   const games: RemainingGame[] = [];
   for (const fixture of await selectRemainingGames(connection, tournamentDayId)) {
-    const input = await loadGameInput(connection, fixture, settings);
+    const input = await loadRotaInput(connection, fixture, { settings });
     const isFixed = !isReplacingHandEdits && (await selectRota(connection, fixture.id))?.editedByHand;
     if (!isFixed) checkGameInput(fixture, input);
     const fixedSegments = isFixed ? await selectPlannedSegments(connection, fixture.id) : undefined;

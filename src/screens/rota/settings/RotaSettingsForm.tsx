@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
+import { usePlanDay } from '@/components/hooks/usePlanDay';
 import { StackScreen } from '@/components/StackScreen';
 import { Button, Notice, Section, Text } from '@/components/ui';
 import { getFormation, hasKeeperSlot } from '@/engine/formations';
-import { getSquadStatus, resolveKeepers } from '@/engine/rota/settings';
+import { getSquadStatus } from '@/engine/rota/settings';
 import type { RotaOptions } from '@/engine/rota/types';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore } from '@/store/core/hooks';
@@ -30,6 +31,7 @@ export function RotaSettingsForm({ plan, isWholeDay, navigation }: RotaSettingsF
   const formation = getFormation(fixture.formationId);
   const hasBench = isWholeDay || getSquadStatus(players.length, input.slots.length) === 'bench';
   const generatePlan = useAppStore(rotaStore, (state) => state.generatePlan);
+  const planDay = usePlanDay();
   const confirmReplacement = useConfirmReplacement(plan);
 
   const form = useForm<RotaFormValues>({
@@ -46,9 +48,16 @@ export function RotaSettingsForm({ plan, isWholeDay, navigation }: RotaSettingsF
     navigation.popTo('RotaPreview', { fixtureId: fixture.id });
   }
 
+  async function planWholeDay(tournamentDayId: string, settings: RotaOptions): Promise<void> {
+    await planDay(tournamentDayId, settings);
+    allowLeaving();
+    navigation.popTo('TournamentDay', { tournamentDayId });
+  }
+
   const submit = useFormSubmit(form, (values) => {
-    const settings = { ...omit(values, ['customText']), keeperIds: resolveKeepers(values, players).keeperIds };
-    return planMatch(settings);
+    const settings = omit(values, ['customText']);
+    const { tournamentDayId } = fixture;
+    return isWholeDay && tournamentDayId !== null ? planWholeDay(tournamentDayId, settings) : planMatch(settings);
   });
 
   function generate(): void {
@@ -58,11 +67,12 @@ export function RotaSettingsForm({ plan, isWholeDay, navigation }: RotaSettingsF
   // The field at fault may be scrolled out of view, so the footer also says why nothing happened.
   const scheduleMessage = errors.changeEvery || errors.customChanges ? 'Make changes less often first.' : undefined;
   const errorMessage = errors.root?.message ?? errors.keeperIds?.message ?? scheduleMessage;
+  const actionLabel = isWholeDay ? 'Plan the day' : 'Generate';
   const footer = (
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button
-        label={submit.isRunning ? 'Sharing out the minutes…' : 'Generate'}
+        label={submit.isRunning ? 'Sharing out the minutes…' : actionLabel}
         isBusy={submit.isRunning}
         onPress={generate}
       />
