@@ -48,7 +48,7 @@ test('leaves another team’s fixtures in their season', async () => {
 test.each([
   ['starts on its last day', { startDate: '2027-07-31' }, 'startDate'],
   ['ends on its first day', { startDate: '2025-08-01', endDate: '2026-08-01' }, 'endDate'],
-  ['contains it', { startDate: '2025-08-01' }, 'endDate'],
+  ['contains it', { startDate: '2025-08-01' }, null],
 ])('refuses a season that overlaps another because it %s', async (_description, dates, field) => {
   const stores = await openTestStores({});
 

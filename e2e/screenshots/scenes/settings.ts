@@ -85,7 +85,8 @@ export const scenes: Scene[] = [
     query: 'demo=overfull',
     async steps(page) {
       await openSeasonForm(page, /^Add season/);
-      await page.getByLabel('First day').fill('2020-01-01');
+      const firstDay = page.getByLabel('First day');
+      await firstDay.fill((await firstDay.inputValue()).replace(/-\d\d-/, '-06-'));
       await pressButton(page, 'Save');
       await waitForText(page, /overlap/);
     },

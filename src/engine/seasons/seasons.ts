@@ -58,7 +58,7 @@ export function draftMissingSeasons(seasons: readonly SeasonDetails[], dates: re
   return allSeasons.slice(seasons.length);
 }
 
-/** Throws if `details` shares a day with one of `otherSeasons`. The error names the date field to change. */
+/** Throws if `details` shares a day with one of `otherSeasons`. The error names the date that lies inside it, if any. */
 export function checkNoOverlap(details: SeasonDetails, otherSeasons: readonly SeasonDetails[]): void {
   const overlap = otherSeasons.find(
     (other) => other.startDate <= details.endDate && details.startDate <= other.endDate,
@@ -66,7 +66,7 @@ export function checkNoOverlap(details: SeasonDetails, otherSeasons: readonly Se
   if (!overlap) return;
   throw new UserError(
     `Seasons can’t overlap, and ${overlap.name} runs ${formatSeasonDates(overlap)}.`,
-    containsDate(overlap, details.startDate) ? 'startDate' : 'endDate',
+    (['startDate', 'endDate'] as const).find((field) => containsDate(overlap, details[field])),
   );
 }
 

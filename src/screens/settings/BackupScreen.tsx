@@ -1,9 +1,9 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +45,7 @@ function BackupOverview(): ReactElement {
         <ListRow
           title="Keep it off this phone"
           subtitle="Save it to your cloud drive, or email it to yourself."
-          leading={<RowIcon icon={Smartphone} />}
+          leading={<RowIcon icon={CloudUpload} />}
         />
         <ListRow
           title="Keep it private"
@@ -82,7 +82,6 @@ export function BackupScreen(): ReactElement {
 
   const footer = (
     <>
-      {failure && <Notice tone="danger" {...failure} />}
       {hasTeam && (
         <Button
           label={exportAction.isRunning ? 'Making the backup…' : 'Back up now'}
@@ -102,8 +101,10 @@ export function BackupScreen(): ReactElement {
       />
     </>
   );
+  // A failure's text can outgrow the footer in a large font, so it shows at the top, and the key scrolls back there.
   return (
-    <StackScreen title="Backup" footer={footer}>
+    <StackScreen key={failure?.message} title="Backup" footer={footer}>
+      {failure && <Notice tone="danger" {...failure} />}
       {hasTeam ? (
         <BackupOverview />
       ) : (

@@ -13,7 +13,7 @@ import type { Team } from '@/types/team';
 import { BackupContents } from './BackupContents';
 
 function describeLoss(teams: readonly Team[], liveOpponent: string | undefined): string {
-  const teamsText = teams.length === 1 ? teams[0].name : `all ${teams.length} teams`;
+  const teamsText = teams.length === 1 ? teams[0].name : `your ${teams.length} teams`;
   const liveText = liveOpponent === undefined ? '' : ` So does the live match against ${liveOpponent}.`;
   return `Everything on this phone for ${teamsText} goes: players, photos, fixtures and records.${liveText} You’ll have only what the backup holds, and this can’t be undone.`;
 }
@@ -63,7 +63,6 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactEl
 
   const footer = (
     <>
-      {errorMessage !== null && <Notice tone="danger" title="Nothing was changed" message={errorMessage} />}
       <Button
         label={restore.isRunning ? 'Restoring…' : 'Restore this backup'}
         isBusy={restore.isRunning}
@@ -72,8 +71,10 @@ export function RestoreReview({ backup, onCancel }: RestoreReviewProps): ReactEl
       <Button label="Cancel" variant="plain" size="small" isDisabled={restore.isRunning} onPress={onCancel} />
     </>
   );
+  // The key scrolls back to the top, where a failure shows.
   return (
-    <StackScreen title="Restore" subtitle="Check what this backup holds" footer={footer}>
+    <StackScreen key={errorMessage} title="Restore" subtitle="Check what this backup holds" footer={footer}>
+      {errorMessage !== null && <Notice tone="danger" title="Nothing was changed" message={errorMessage} />}
       <BackupContents backup={backup} />
     </StackScreen>
   );
