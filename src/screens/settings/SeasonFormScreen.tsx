@@ -1,46 +1,45 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { DateField } from '@/components/DateTimeFields';
 import { useAction } from '@/components/hooks/useAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, Field, FormTextField, Notice, showToast, Text, useRequestConfirmation } from '@/components/ui';
+import { Button, FormTextField, Notice, showToast, Text, useRequestConfirmation } from '@/components/ui';
 import { draftNextSeason, getDeletionRefusal } from '@/engine/seasons/seasons';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore, useServices } from '@/store/core/hooks';
 import { seasonStore } from '@/store/seasonStore';
 import { useActiveTeam, useTeamSeasons } from '@/store/useActiveTeam';
+import { spacing } from '@/theme';
 import { seasonDetailsSchema, type Season, type SeasonDetails, type Team } from '@/types/team';
 import { formatIsoDate } from '@/utils/dates';
 import { formatList } from '@/utils/labels';
 import { useSeasonUsages } from './useSeasonUsages';
 
-interface DateFieldProps {
+interface SeasonDateFieldProps {
   control: Control<SeasonDetails>;
   name: 'startDate' | 'endDate';
   label: string;
 }
 
-function DateField({ control, name, label }: DateFieldProps): ReactElement {
-  const { DateTimeInput } = useServices();
+function SeasonDateField({ control, name, label }: SeasonDateFieldProps): ReactElement {
   return (
     <Controller
       control={control}
       name={name}
       rules={{ deps: ['startDate', 'endDate'] }}
       render={({ field, fieldState }) => (
-        <Field label={label} errorMessage={fieldState.error?.message}>
-          <DateTimeInput
-            mode="date"
-            accessibilityLabel={label}
-            value={moment(field.value).toDate()}
-            onChange={(date) => field.onChange(formatIsoDate(date))}
-          />
-        </Field>
+        <DateField
+          label={label}
+          value={field.value}
+          errorMessage={fieldState.error?.message}
+          onChange={field.onChange}
+        />
       )}
     />
   );
@@ -114,8 +113,10 @@ function SeasonForm({ team, seasonId }: { team: Team; seasonId: string | undefin
   return (
     <StackScreen title={season ? 'Edit season' : 'New season'} subtitle={team.name} footer={footer}>
       <FormTextField control={form.control} name="name" label="Season name" placeholder="e.g. Spring 2027" />
-      <DateField control={form.control} name="startDate" label="First day" />
-      <DateField control={form.control} name="endDate" label="Last day" />
+      <View style={styles.dates}>
+        <SeasonDateField control={form.control} name="startDate" label="First day" />
+        <SeasonDateField control={form.control} name="endDate" label="Last day" />
+      </View>
       {season && (
         <>
           <Notice
@@ -133,3 +134,5 @@ export function SeasonFormScreen({ route }: StackScreenProps<'SeasonForm'>): Rea
   const team = useActiveTeam();
   return team && <SeasonForm team={team} seasonId={route.params.seasonId} />;
 }
+
+const styles = StyleSheet.create({ dates: { gap: spacing.md } });
