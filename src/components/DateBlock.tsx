@@ -7,7 +7,7 @@ import { Text } from './ui';
 export function DateBlock({ date }: { date: string }): ReactElement {
   return (
     <View style={styles.block}>
-      <Text variant="figure" isCompact>
+      <Text variant="figure" isCompact style={styles.dayOfMonth}>
         {formatStoredDate(date, 'D')}
       </Text>
       <Text variant="label" colour="textSecondary" isCompact>
@@ -17,4 +17,4 @@ export function DateBlock({ date }: { date: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ block: { minWidth: 36, alignItems: 'center' } });
+const styles = StyleSheet.create({ block: { minWidth: 36, alignItems: 'center' }, dayOfMonth: { marginBottom: -3 } });

@@ -13,7 +13,7 @@ interface FigureTileProps {
 export function FigureTile({ value, label, colour }: FigureTileProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={useStyles().tile}>
-      <Text variant="figureLarge" colour={colour} numberOfLines={1} isCompact>
+      <Text variant="figureLarge" colour={colour} numberOfLines={1} adjustsFontSizeToFit isCompact>
         {value}
       </Text>
       <Text variant="caption" colour="textSecondary" isCompact>
@@ -31,7 +31,8 @@ const useStyles = createStylesHook(({ colours, scheme }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
-    paddingHorizontal: 10,
+    paddingLeft: 10,
+    paddingRight: spacing.xxs,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     borderRadius: radius.sm,

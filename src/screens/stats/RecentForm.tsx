@@ -11,7 +11,7 @@ function ResultRow({ result }: { result: MatchResult }): ReactElement {
   const score = `${result.ourScore}–${result.theirScore}`;
   return (
     <View accessible aria-label={`${result.opponent}: ${outcome} ${score}`} style={styles.row}>
-      <View style={styles.badge}>{outcome && <OutcomeBadge outcome={outcome} />}</View>
+      {outcome && <OutcomeBadge outcome={outcome} />}
       <Text variant="figureSmall" isCompact>
         {score}
       </Text>
@@ -35,5 +35,4 @@ export function RecentForm({ results }: { results: readonly MatchResult[] }): Re
 const styles = StyleSheet.create({
   form: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  badge: { minWidth: 30 },
 });

@@ -2,6 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OUTCOME_BADGES } from '@/components/OutcomeBadge';
 import { Badge, Text } from '@/components/ui';
 import { getOutcome } from '@/engine/fixtures/fixtureSummary';
 import { describeCleanSheet, listScorers } from '@/engine/match/record/recordText';
@@ -11,12 +12,6 @@ import { EVENT_ICONS } from './events/eventIcons';
 import { IconLine } from './IconLine';
 import { ScoreCard } from './ScoreCard';
 import type { RecordView } from './useRecordView';
-
-const OUTCOME_BADGES = {
-  won: { label: 'Won', tone: 'success' },
-  drawn: { label: 'Drew' },
-  lost: { label: 'Lost', tone: 'danger' },
-} as const;
 
 /** The final score with its scorers, clean sheet and player of the match. */
 export function ResultCard({ view: { team, record, getName } }: { view: RecordView }): ReactElement {
