@@ -36,9 +36,9 @@ export const baseConfig: PlaywrightTestConfig = {
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npm run export:preview && npm run expo:offline -- serve dev --port ${EXPORT_PORT}`,
+        command: `npm run export:preview && npm run --workspace dev expo -- serve --port ${EXPORT_PORT}`,
         cwd: PROJECT_DIRECTORY,
-        port: EXPORT_PORT,
+        url: `http://localhost:${EXPORT_PORT}`,
         timeout: 900_000,
       },
 };

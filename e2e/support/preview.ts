@@ -3,7 +3,7 @@ import type {} from '../../dev/controls';
 import type { Failure } from '../../dev/options';
 import { LARGE_PHONE, SMALL_PHONE } from './phones';
 
-const LAUNCH_TIMEOUT_MS = 150_000;
+const LAUNCH_TIMEOUT_MS = 60_000;
 
 async function emulateSafeArea(page: Page): Promise<void> {
   const { insets } = page.viewportSize()?.width === SMALL_PHONE.viewport.width ? SMALL_PHONE : LARGE_PHONE;
