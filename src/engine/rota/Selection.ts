@@ -31,7 +31,7 @@ export class Selection {
   /** `quotaIndexes[player][role]` lists the quotas that the player counts towards in that role. */
   private readonly quotaIndexes: number[][][];
   /** `credits[segment][role]`. */
-  private readonly credits: number[][];
+  readonly credits: number[][];
 
   constructor(input: RotaInput, segments: readonly Segment[]) {
     const { players, settings } = input;
@@ -74,6 +74,14 @@ export class Selection {
     const firstRole = this.roles[first][segment];
     this.setRole(first, segment, this.roles[second][segment]);
     this.setRole(second, segment, firstRole);
+  }
+
+  copyRoles(): Role[][] {
+    return this.roles.map((roles) => roles.slice());
+  }
+
+  restoreRoles(savedRoles: readonly Role[][]): void {
+    savedRoles.forEach((roles, player) => roles.forEach((role, segment) => this.setRole(player, segment, role)));
   }
 
   /** Returns the fewest players who must take a position that they do not list; 0 in rotate mode. */

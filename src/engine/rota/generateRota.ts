@@ -1,6 +1,7 @@
 import { UserError } from '@/types/errors';
 import { createRandom } from './random';
 import { selectGreedily } from './stages/greedy';
+import { improveSelection } from './stages/improve';
 import { planKeepers } from './stages/keepers';
 import { buildSegments } from './stages/segments';
 import { assignSlots } from './stages/slots';
@@ -20,5 +21,6 @@ export function generateRota(input: RotaInput): RotaResult {
   const keepers = planKeepers(input, segments, random);
   const problem = { input, segments, keepers, targets: getTargets(input, segments, keepers) };
   const selection = selectGreedily(problem, random);
+  improveSelection(problem, selection, random);
   return { segments: [...elapsedSegments, ...assignSlots(problem, selection)] };
 }

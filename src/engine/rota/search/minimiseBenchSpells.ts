@@ -1,0 +1,77 @@
+import { sumBy, takeRightWhile } from 'es-toolkit';
+import { getRangeMinutes, isAvailableThroughout } from '../availability';
+import { findAssignment } from '../changes';
+import type { Problem } from '../problem';
+import { BENCH, type Selection } from '../Selection';
+import { getBenchLowerBound } from './bounds';
+import type { Goal } from './GoalTracker';
+import type { Search } from './Search';
+
+const STEP_COUNT = 5000;
+
+/** Measures the spells that available players spend on the bench, counting one that is running at a re-plan. */
+class BenchSpells {
+  private readonly selection: Selection;
+  private readonly elapsedMinutes: number[];
+  /** `waitMinutes[player][segment]` is the segment's length, or 0 if the player is unavailable. */
+  private readonly waitMinutes: number[][];
+
+  constructor({ input, segments }: Problem, selection: Selection) {
+    this.selection = selection;
+    this.elapsedMinutes = input.players.map((player) => {
+      const spell = takeRightWhile(
+        input.replan?.elapsedSegments ?? [],
+        (segment) => isAvailableThroughout(player, segment) && !findAssignment(segment.assignments, player.id),
+      );
+      return sumBy(spell, getRangeMinutes);
+    });
+    this.waitMinutes = input.players.map((_, player) =>
+      segments.map((segment) => (segment.isAvailable[player] ? segment.minutes : 0)),
+    );
+  }
+
+  /** Counts the segments at whose end `player` has waited longer than `maxMinutes`. */
+  countOverruns(player: number, maxMinutes: number): number {
+    const roles = this.selection.roles[player];
+    const waitMinutes = this.waitMinutes[player];
+    let spellMinutes = this.elapsedMinutes[player];
+    let count = 0;
+    for (let segment = 0; segment < roles.length; segment++) {
+      spellMinutes = roles[segment] === BENCH && waitMinutes[segment] > 0 ? spellMinutes + waitMinutes[segment] : 0;
+      if (spellMinutes > maxMinutes) count++;
+    }
+    return count;
+  }
+
+  getLongestMinutes(): number {
+    let longestMinutes = 0;
+    for (const player of this.waitMinutes.keys()) {
+      while (this.countOverruns(player, longestMinutes) > 0) longestMinutes++;
+    }
+    return longestMinutes;
+  }
+
+  createGoal(maxMinutes: number, stepCount: number): Goal {
+    return { scope: 'player', getCost: (player) => this.countOverruns(player, maxMinutes), stepCount };
+  }
+}
+
+/**
+ * Goal 4: shortens the longest bench spell, by asking for one minute less until that fails. Later goals may then
+ * lengthen it by `allowanceMinutes`.
+ */
+export function minimiseBenchSpells(search: Search, allowanceMinutes: number): void {
+  const spells = new BenchSpells(search.problem, search.selection);
+  const lowerBound = getBenchLowerBound(search.problem);
+  const lastStep = search.stepCount + STEP_COUNT;
+  while (spells.getLongestMinutes() > lowerBound && search.stepCount < lastStep) {
+    const savedRoles = search.selection.copyRoles();
+    const overrunCount = search.minimise(
+      spells.createGoal(spells.getLongestMinutes() - 1, lastStep - search.stepCount),
+    );
+    // Fewer overruns can mean a longer one.
+    if (overrunCount > 0) search.selection.restoreRoles(savedRoles);
+    search.dropLatestLimit();
+  }
+  search.minimise(spells.createGoal(spells.getLongestMinutes() + allowanceMinutes, 0));
+}
