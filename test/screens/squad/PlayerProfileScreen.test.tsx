@@ -70,3 +70,24 @@ test('keeps an archived player’s history', async () => {
   expect(screen.getByText('Archived')).toBeOnTheScreen();
   expect(screen.getByLabelText('Minutes: 70')).toBeOnTheScreen();
 });
+
+test('closes when the player is deleted from the form above it', async () => {
+  const { user } = await openProfile('Dev');
+
+  await user.press(screen.getByRole('button', { name: 'Edit player' }));
+  await user.press(await screen.findByRole('button', { name: 'Delete player' }));
+  await user.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  expect(await screen.findByRole('heading', { name: 'Stats' })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: 'Dev', includeHiddenElements: true })).toBeNull();
+});
+
+test('shows a new name after the form is saved', async () => {
+  const { user } = await openProfile('Dev');
+
+  await user.press(screen.getByRole('button', { name: 'Edit player' }));
+  await user.type(await screen.findByDisplayValue('Dev'), 'on');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('heading', { name: 'Devon' })).toBeOnTheScreen();
+});
