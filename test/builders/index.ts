@@ -1,3 +1,4 @@
 export * from './entities';
 export * from './openTestStores';
 export * from './seed';
+export * from './tournament';
