@@ -30,8 +30,8 @@ function clickRole(role: 'tab' | 'radio' | 'checkbox', name: string): Step {
   return (page) => page.getByRole(role, { name }).first().click();
 }
 
-function scrollToButton(name: string): Step {
-  return (page) => page.getByRole('button', { name }).scrollIntoViewIfNeeded();
+function waitForButton(name: string): Step {
+  return (page) => page.getByRole('button', { name }).waitFor();
 }
 
 const CREATE_TEAM = [fillField('Team name', 'Riverside U10'), 'Create team', clickRole('tab', 'Fixtures')];
@@ -41,6 +41,7 @@ const NEXT_MATCH = /Next match/;
 const PLANNED_MATCH = /Hillside Colts.*Rota ready/;
 const PLAYED_MATCH = /Castle Park/;
 const FESTIVAL = /Tournament day · /;
+const PLAN_DAY = [FESTIVAL, 'Plan the day', waitForButton('Start game 1')];
 
 export const scenes: Scene[] = [
   buildScene('list', SEASON),
@@ -72,7 +73,10 @@ export const scenes: Scene[] = [
   buildScene('day-empty', SEASON, ['New tournament day', fillField('Name', 'Spring Sixes'), 'Save']),
   buildScene('day', SEASON, [FESTIVAL]),
   buildScene('day-add-game', SEASON, [FESTIVAL, 'Add a game']),
-  buildScene('day-planned', SEASON, [FESTIVAL, 'Plan the day']),
-  buildScene('day-end', SEASON, [FESTIVAL, 'Plan the day', scrollToButton('Delete tournament day')]),
+  buildScene('day-planned', SEASON, PLAN_DAY),
+  buildScene('day-players', SEASON, [FESTIVAL, clickRole('radio', 'Players'), clickRole('checkbox', 'Ben')]),
+  buildScene('day-minutes', SEASON, [...PLAN_DAY, clickRole('radio', 'Minutes')]),
+  buildScene('day-minutes-unplanned', SEASON, [FESTIVAL, clickRole('radio', 'Minutes')]),
+  buildScene('day-delete', SEASON, [FESTIVAL, 'Delete tournament day']),
   buildScene('day-overfull', OVERFULL, [FESTIVAL]),
 ];

@@ -1,6 +1,7 @@
 import { deleteSegmentsAfterVersion } from '@/database/queries/replannedSegments';
 import { selectRota } from '@/database/queries/rotas';
 import type { SqlConnection } from '@/database/SqlConnection';
+import { hasSameMinutes } from '@/engine/fixtures/dayTotals';
 import { hasRecord, isAwaitingKickOff } from '@/engine/fixtures/fixtureFacts';
 import { deleteEvent, saveEvent } from '@/engine/match/record/editEvents';
 import {
@@ -17,6 +18,7 @@ import type { PlayerMinutesEdit } from '@/engine/match/record/minutesInput';
 import { UserError } from '@/types/errors';
 import { createId } from '../core/createId';
 import type { StoreDefinition } from '../core/StoreContext';
+import { rebalanceTournamentDay } from '../tournament/planRemainingGames';
 import { readMatchRecord, readRecordData, type RecordData } from './readRecordData';
 import { writeMatchRecord } from './writeMatchRecord';
 
@@ -35,12 +37,16 @@ export interface RecordState {
 
 type RecordUpdate = (record: MatchRecord, connection: SqlConnection) => MatchRecord | Promise<MatchRecord>;
 
-export const recordStore: StoreDefinition<RecordState> = (store, { database }) => {
+export const recordStore: StoreDefinition<RecordState> = (store, { database, services }) => {
   /** Every action writes through here, from the stored record and in one transaction. */
   function updateRecord(fixtureId: string, update: RecordUpdate): Promise<void> {
     return database.write(async (connection) => {
-      const record = await update(await readMatchRecord(connection, fixtureId), connection);
+      const storedRecord = await readMatchRecord(connection, fixtureId);
+      const record = await update(storedRecord, connection);
       await writeMatchRecord(connection, record);
+      if (!hasSameMinutes(storedRecord.playerMatches, record.playerMatches)) {
+        await rebalanceTournamentDay(connection, record.fixture, services.clock.getNow());
+      }
     });
   }
 

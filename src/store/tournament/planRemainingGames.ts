@@ -67,9 +67,10 @@ export async function planRemainingGames(
 }
 
 /**
- * Re-plans the games that remain on the tournament day of `playedFixture`, if it has one, from the minutes actually
- * played. Call it in the transaction that writes or deletes a record. A rota edited by hand stays as it is. So does one
- * that is out of date: planning it may need a choice from the coach, which must not hold up the record.
+ * Re-plans the games that remain on a fixture's tournament day, if it has one, from the minutes actually played. Call
+ * it in the transaction that writes or deletes a record. It leaves alone a rota that is edited by hand; one that comes
+ * before a played game, since its result is still to be entered from it; and one that is out of date, since planning
+ * it may need a choice from the coach, which must not hold up the record.
  */
 export async function rebalanceTournamentDay(
   connection: SqlConnection,
@@ -77,11 +78,13 @@ export async function rebalanceTournamentDay(
   now: number,
 ): Promise<void> {
   if (tournamentDayId === null) return;
-  const remainingFixtures = await selectRemainingGames(connection, tournamentDayId);
+  const fixtures = await selectTournamentGames(connection, tournamentDayId);
+  const summaries = await loadFixtureSummaries(connection, teamId, fixtures);
   const games: RemainingGame[] = [];
-  for (const { fixture, stage, rota } of await loadFixtureSummaries(connection, teamId, remainingFixtures)) {
+  for (const [index, { fixture, stage, rota }] of summaries.entries()) {
     if (stage !== 'ready') continue;
-    const fixedSegments = rota?.editedByHand ? await selectPlannedSegments(connection, fixture.id) : undefined;
+    const isFixed = rota?.editedByHand || !fixtures.slice(index).every(isAwaitingKickOff);
+    const fixedSegments = isFixed ? await selectPlannedSegments(connection, fixture.id) : undefined;
     games.push({ fixture, input: await loadRotaInput(connection, fixture), fixedSegments });
   }
   await savePlans(connection, games, now);

@@ -30,8 +30,8 @@ export interface DayDetail {
 
 export interface TournamentState {
   detailsById: Partial<Record<string, DayDetail>>;
-  /** Keeps the last detail of a deleted day, so that its screen does not change while it closes. */
-  loadDay(tournamentDayId: string): Promise<void>;
+  /** Resolves to false for a deleted day and keeps its last detail, so that its screen does not change as it closes. */
+  loadDay(tournamentDayId: string): Promise<boolean>;
   createDay(teamId: string, details: DayDetails): Promise<TournamentDay>;
   /** A new date moves the day's games with it. */
   updateDay(tournamentDayId: string, details: DayDetails): Promise<void>;
@@ -70,6 +70,7 @@ export const tournamentStore: StoreDefinition<TournamentState> = (store, { datab
   async loadDay(tournamentDayId) {
     const detail = await database.read((connection) => readDetail(connection, tournamentDayId));
     if (detail) store.setState(({ detailsById }) => ({ detailsById: { ...detailsById, [tournamentDayId]: detail } }));
+    return detail !== null;
   },
 
   async createDay(teamId, details) {
