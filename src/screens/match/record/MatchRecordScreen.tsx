@@ -75,7 +75,7 @@ export function MatchRecordScreen({ navigation, route }: StackScreenProps<'Match
       title={TITLE}
       subtitle={compact([formatStoredDate(fixture.kickOff, 'ddd D MMM YYYY'), fixture.venue]).join(' · ')}
       actions={<IconButton icon={Share} label="Share a summary" onPress={() => setIsSharing(true)} />}
-      footer={isAwaitingReviews && <Button label="Rate the players" icon={Star} onPress={openReviews} />}
+      footer={isAwaitingReviews && <Button label="Rate players" icon={Star} onPress={openReviews} />}
     >
       <ResultCard view={view} />
       <SegmentedControl label="Part of the record" options={PANEL_OPTIONS} value={panel} onChange={setPanel} />

@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import { setFailure } from '../../support/preview';
+import type { Scene } from '../scene';
+
+type Step = (page: Page) => Promise<void>;
+
+function pressControl(name: string | RegExp, role: 'button' | 'radio' | 'switch' | 'checkbox' = 'button'): Step {
+  return (page) => page.getByRole(role, { name, exact: true }).first().click();
+}
+
+function fillField(name: string | RegExp, text: string): Step {
+  return (page) => page.getByRole('textbox', { name, exact: true }).first().fill(text);
+}
+
+function scrollToText(text: string | RegExp): Step {
+  return (page) =>
+    page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .first()
+      .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+function createScene(name: string, demo: 'season' | 'overfull', steps: readonly Step[]): Scene {
+  return {
+    name,
+    query: `demo=${demo}`,
+    async steps(page) {
+      for (const step of steps) await step(page);
+    },
+  };
+}
+
+/** The list is virtualised, so a played match exists in the page only once it is near the viewport. */
+async function openPlayedFixture(page: Page): Promise<void> {
+  const row = page.getByRole('button', { name: /equal minutes|minutes within/ }).first();
+  await page.getByRole('button', { name: /Next match/i }).hover();
+  while (!(await row.isVisible())) await page.mouse.wheel(0, 400);
+  await row.click();
+}
+
+const fillDisk: Step = (page) => setFailure(page, 'write');
+const failReads: Step = (page) => setFailure(page, 'read');
+const addOurGoal = pressControl(/^Add a goal for/);
+
+const RECORD = [openPlayedFixture, pressControl('Match record')];
+const MINUTES = [...RECORD, pressControl('Minutes', 'radio')];
+const PLAYER_SHEET = [...MINUTES, pressControl(/\d+ min, as planned, Started/)];
+const RATINGS = [...RECORD, pressControl('Ratings', 'radio')];
+const GOAL_SHEET = [...RECORD, pressControl(/, Goal · Assist/)];
+const RESULT_FORM = [pressControl(/Next match/i), pressControl('Enter result')];
+const SAVED_RESULT = [...RESULT_FORM, pressControl('Save result')];
+const NAMED_SCORER = [
+  ...RESULT_FORM,
+  addOurGoal,
+  addOurGoal,
+  pressControl(/No scorer named/),
+  (page: Page) => page.getByRole('radiogroup', { name: 'Scorer' }).getByRole('radio').nth(7).click(),
+  pressControl('Save event'),
+];
+
+export const scenes: Scene[] = [
+  createScene('record-timeline', 'season', RECORD),
+  createScene('record-timeline-changes', 'season', [
+    ...RECORD,
+    pressControl(/^Show \d+ changes/, 'switch'),
+    scrollToText('Timeline'),
+  ]),
+  createScene('record-timeline-overfull', 'overfull', RECORD),
+  createScene('record-timeline-empty', 'season', SAVED_RESULT),
+  createScene('record-manual', 'season', [...NAMED_SCORER, pressControl('Save result')]),
+  createScene('record-load-error', 'season', [
+    openPlayedFixture,
+    scrollToText('Match record'),
+    failReads,
+    pressControl('Match record'),
+  ]),
+  createScene('record-event-new', 'season', [...RECORD, pressControl('Add event')]),
+  createScene('record-event-goal', 'season', GOAL_SHEET),
+  createScene('record-event-overfull', 'overfull', GOAL_SHEET),
+  createScene('record-event-delete', 'season', [...GOAL_SHEET, pressControl('Delete event')]),
+  createScene('record-event-change', 'season', [
+    ...RECORD,
+    pressControl(/^Show \d+ changes/, 'switch'),
+    pressControl(/ on for /),
+    fillField('Minute', '3'),
+  ]),
+  createScene('record-event-invalid', 'season', [
+    ...RECORD,
+    pressControl('Add event'),
+    pressControl('Injury/off', 'radio'),
+    pressControl('Save event'),
+  ]),
+  createScene('record-minutes', 'season', [...MINUTES, scrollToText('Timeline')]),
+  createScene('record-minutes-overfull', 'overfull', [...MINUTES, scrollToText('Timeline')]),
+  createScene('record-minutes-edited', 'season', [
+    ...PLAYER_SHEET,
+    fillField('Played', '28'),
+    pressControl('Save minutes'),
+    scrollToText('Timeline'),
+  ]),
+  createScene('record-player-sheet', 'season', PLAYER_SHEET),
+  createScene('record-player-invalid', 'season', [
+    ...PLAYER_SHEET,
+    fillField('Played', '99'),
+    pressControl('Save minutes'),
+  ]),
+  createScene('record-add-player', 'season', [...MINUTES, pressControl('Add a player')]),
+  createScene('record-ratings', 'season', [...RATINGS, scrollToText('Timeline')]),
+  createScene('record-ratings-overfull', 'overfull', [...RATINGS, scrollToText('Timeline')]),
+  createScene('record-ratings-empty', 'season', [...SAVED_RESULT, pressControl('Ratings', 'radio')]),
+  createScene('record-share', 'season', [...RECORD, pressControl('Share a summary')]),
+  createScene('record-clear', 'season', [...RECORD, pressControl('Clear result')]),
+  createScene('record-post-match-new', 'season', [
+    ...NAMED_SCORER,
+    pressControl('Save result'),
+    pressControl('Rate players'),
+  ]),
+  createScene('record-post-match', 'season', [
+    openPlayedFixture,
+    pressControl('Edit ratings'),
+    scrollToText('How did they do?'),
+  ]),
+  createScene('record-post-match-overfull', 'overfull', [openPlayedFixture, pressControl('Edit ratings')]),
+  createScene('record-result', 'season', NAMED_SCORER),
+  createScene('record-result-minutes', 'season', [...RESULT_FORM, scrollToText('Who was in goal?')]),
+  createScene('record-result-attendance', 'season', [...RESULT_FORM, pressControl(/^Who was there/)]),
+  createScene('record-result-invalid', 'season', [
+    ...RESULT_FORM,
+    fillField(/^Minutes played/, '70'),
+    scrollToText('Minutes'),
+  ]),
+  createScene('record-result-save-error', 'season', [...RESULT_FORM, fillDisk, pressControl('Save result')]),
+  createScene('record-result-overfull', 'overfull', NAMED_SCORER),
+  createScene('record-result-minutes-overfull', 'overfull', [...RESULT_FORM, scrollToText('Minutes')]),
+];
