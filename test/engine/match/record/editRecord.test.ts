@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deleteEvent, saveEvent } from '@/engine/match/record/editEvents';
 import { excludePlayer, setEvents, setPlayerMinutes, setPlayerStart } from '@/engine/match/record/editRecord';
 import { createEventDraft, createEventSchema, toEventInput, type EventDraft } from '@/engine/match/record/eventDraft';
