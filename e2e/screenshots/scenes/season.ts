@@ -5,8 +5,14 @@ import type { Scene } from '../scene';
 const SEASON = 'demo=season';
 const OVERFULL = 'demo=overfull';
 
+async function waitForContent(page: Page): Promise<void> {
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
+}
+
 async function openTab(page: Page, name: 'Stats' | 'Fairness'): Promise<void> {
   await page.getByRole('tab', { name }).click();
+  await page.getByRole('heading', { name, exact: true }).waitFor();
+  await waitForContent(page);
 }
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -74,6 +80,7 @@ function listPlayerScenes(state: string, query: string, name: RegExp): Scene[] {
       async steps(page) {
         await openTab(page, 'Fairness');
         await pressButton(page, name);
+        await page.getByRole('heading', { name: 'Match by match' }).waitFor();
       },
     },
   ];
@@ -107,6 +114,7 @@ export const scenes: Scene[] = [
     async steps(page) {
       await openTab(page, 'Stats');
       await page.getByRole('radio', { name: 'Tournament' }).click();
+      await page.getByRole('button', { name: 'Show all matches' }).waitFor();
     },
   },
 ];

@@ -24,8 +24,8 @@ const CSS = `
 .tiles b { display: block; color: var(--ink); font-size: 20pt; line-height: 1.15; }
 th, td { padding-top: 1.8mm; padding-bottom: 1.8mm; }
 .name { overflow-wrap: anywhere; }
-.figure { white-space: nowrap; }
-.chart { width: 42mm; min-width: 30mm; }
+.figure { padding-left: 2.5mm; white-space: nowrap; }
+.chart { width: 36mm; min-width: 30mm; }
 .track { position: relative; height: 2.6mm; border-radius: 1.3mm; background: var(--line); }
 .bar { height: 100%; border-radius: 1.3mm; background: var(--accent); }
 .median { position: absolute; top: -1mm; bottom: -1mm; width: 0.5mm; background: var(--ink); }
@@ -65,7 +65,7 @@ function renderPlayerTable({ ledger }: FairnessReport): string {
     .map((entry) => renderPlayerRow(entry, ledger.medianShare));
   return `<h2>Share of possible minutes</h2>
 <table>
-<thead><tr><th>Player</th><th>The line marks the median</th><th class="figure">Share</th><th class="figure">Minutes</th><th class="figure">Starts</th><th class="figure">Min in goal</th><th class="figure">Against the median</th></tr></thead>
+<thead><tr><th>Player</th><th>Line: team median</th><th class="figure">Share</th><th class="figure">Minutes</th><th class="figure">Starts</th><th class="figure">Min in goal</th><th class="figure">Against the median</th></tr></thead>
 <tbody>${rows.join('')}</tbody>
 </table>`;
 }
