@@ -25,3 +25,8 @@ export function getAvailableMinutes(player: RotaPlayer, range: MinuteRange): num
 export function isAvailableThroughout(player: RotaPlayer, range: MinuteRange): boolean {
   return getAvailableMinutes(player, range) >= getRangeMinutes(range);
 }
+
+/** Returns, by player index, who is available throughout `range`. */
+export function listAvailability(players: readonly RotaPlayer[], range: MinuteRange): boolean[] {
+  return players.map((player) => isAvailableThroughout(player, range));
+}

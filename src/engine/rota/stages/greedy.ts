@@ -4,7 +4,7 @@ import { createHardRulesGoal } from '../goals';
 import type { Problem } from '../problem';
 import type { Random } from '../random';
 import { BENCH, GOAL, OUTFIELD, Selection } from '../Selection';
-import { NO_KEEPER } from './keepers';
+import { areKeepersFixed, NO_KEEPER } from './keepers';
 import { getLatestLineup } from './segments';
 
 /** Between changes, whoever is on stays on, and next a player back from the sin bin takes the reopened slot. */
@@ -25,12 +25,10 @@ class GreedyPass {
 
   assignKeepers(): void {
     const { input, keepers } = this.problem;
-    // A first plan's turns in goal may be reordered by the search. In a re-plan they depend on the turns already taken.
-    const areFixed = input.settings.keeperMode !== 'everyone' || input.replan !== undefined;
     keepers.forEach((keeper, segment) => {
       if (keeper === NO_KEEPER) return;
       this.selection.setRole(keeper, segment, GOAL);
-      this.selection.isLocked[keeper][segment] = areFixed;
+      this.selection.isLocked[keeper][segment] = areKeepersFixed(input);
     });
   }
 

@@ -135,6 +135,11 @@ function planTurns(context: KeeperContext): Keepers {
   });
 }
 
+/** A first plan's turns in goal may be reordered by the search. In a re-plan they depend on the turns already taken. */
+export function areKeepersFixed(input: RotaInput): boolean {
+  return input.settings.keeperMode !== 'everyone' || input.replan !== undefined;
+}
+
 /** Stage 2: fills the goal first, so that a later keeper's minutes count from the start. */
 export function planKeepers(input: RotaInput, segments: readonly Segment[], random: Random): Keepers {
   if (!input.slots.includes('GK')) return segments.map(() => NO_KEEPER);

@@ -1,7 +1,7 @@
 import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import type { Position } from '@/types/player';
 import type { Assignment } from '@/types/rota';
-import { containsMinute, getRangeMinutes, isAvailableThroughout } from '../availability';
+import { containsMinute, getRangeMinutes, isAvailableThroughout, listAvailability } from '../availability';
 import { getBreakMinutes, getChangeMinutes, sortMinutes, splitAtMinutes } from '../schedule';
 import type { MinuteRange, RotaInput } from '../types';
 
@@ -106,7 +106,7 @@ export function buildSegments(input: RotaInput): Segment[] {
       ...range,
       minutes: getRangeMinutes(range),
       isContinuation: index === 0 ? hasLineup : !scheduledMinutes.includes(range.startMinute),
-      isAvailable: input.players.map((player) => isAvailableThroughout(player, range)),
+      isAvailable: listAvailability(input.players, range),
       slots: getFieldedSlots(input, range),
     }));
 }

@@ -3,7 +3,7 @@ import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { getAvailableMinutes } from '../availability';
 import { getKeeperMinutes, getPlayedMinutes } from '../summary';
 import type { RotaInput, RotaPlayer } from '../types';
-import { NO_KEEPER, type Keepers } from './keepers';
+import { areKeepersFixed, NO_KEEPER, type Keepers } from './keepers';
 import type { Segment } from './segments';
 
 const MAX_CATCH_UP_RATIO = 0.1;
@@ -40,7 +40,9 @@ export function getTargets(input: RotaInput, segments: readonly Segment[], keepe
   const { players } = input;
   const match = { startMinute: 0, endMinute: getMatchMinutes(input) };
   const isRotating = players.map((_, player) =>
-    segments.some((segment, index) => segment.isAvailable[player] && keepers[index] !== player),
+    segments.some(
+      (segment, index) => segment.isAvailable[player] && (keepers[index] !== player || !areKeepersFixed(input)),
+    ),
   );
   const priorCredits = players.map((player, index) => (isRotating[index] ? getPriorCredit(input, player) : 0));
   const remainingCredit = sumBy([...segments.entries()], ([index, segment]) => {
