@@ -1,5 +1,6 @@
 import { compact, noop, sumBy, uniq } from 'es-toolkit';
 import * as fc from 'fast-check';
+import { parseBackup } from '@/engine/backup/backupFile';
 import { listPitchIds } from '@/engine/match/lineup';
 import { getPlayedHalfMinutes } from '@/engine/match/matchResult';
 import type { MatchState } from '@/engine/match/MatchState';
@@ -7,6 +8,7 @@ import { getStateAt } from '@/engine/match/replayMatch';
 import { UserError } from '@/types/errors';
 import { LOGGED_EVENT_TYPES, type LiveAction } from '@/types/liveAction';
 import { buildPlannedMatch } from '../../builders/plannedMatch';
+import { exportText } from '../backup/transfer';
 import { playToFullTime, startMatch, type MatchDriver } from './matchDriver';
 
 const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 60 };
@@ -159,4 +161,13 @@ test('pending alerts always match the plan', () =>
     const substitutionAlerts = pendingAlerts.filter((alert) => alert.fireAt < endTime && alert.body.startsWith('On:'));
     expect(substitutionAlerts).toMatchObject(expectedAlerts);
     expect(pendingAlerts.at(-1)?.fireAt).toBe(endTime > now ? endTime : undefined);
+  }));
+
+test('a backup passes validation, during the match and after it', () =>
+  checkProperty(noop, async (driver) => {
+    const liveText = await exportText(driver.getStores());
+    await playToFullTime(driver);
+    const playedText = await exportText(driver.getStores());
+    const statuses = [liveText, playedText].map((text) => parseBackup(text).tables.fixtures[0].status);
+    expect(statuses).toEqual(['live', 'completed']);
   }));
