@@ -33,7 +33,15 @@ function buildAlert(overrides: Partial<ScheduledAlert> = {}): ScheduledAlert {
 
 /** Returns what the library reports for a notification that was scheduled with `data`. */
 function buildNotification(data: object | undefined): Notifications.Notification {
-  const content = { title: null, subtitle: null, body: null, categoryIdentifier: null, sound: null, image: null };
+  const content = {
+    title: null,
+    subtitle: null,
+    body: null,
+    categoryIdentifier: null,
+    sound: null,
+    image: null,
+    threadIdentifier: null,
+  };
   return { date: 0, request: { identifier: 'change-5', trigger: null, content: { ...content, data: { ...data } } } };
 }
 

@@ -19,7 +19,7 @@ beforeEach(() => {
 const shareCsv = (fileName: string) => fileExchange.shareFile({ fileName, mimeType: 'text/csv', content: 'Zoë,35' });
 
 test('shares text through the system’s sheet', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction', activityType: undefined });
 
   await fileExchange.shareText('On: Dev');
 

@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { expect, test } from '@playwright/test';
+import { PROJECT_DIRECTORY } from './support/config';
+import { advanceClock, openPreview, reloadPreview } from './support/preview';
+
+test('a pending alert survives a reload and shows when it is due', async ({ page }) => {
+  await openPreview(page, 'demo=season&clockRate=0');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /Send a test alert/ }).click();
+  await page.waitForFunction(() => localStorage.getItem('demo-season:pendingAlerts'));
+  await reloadPreview(page);
+
+  await advanceClock(page, 1);
+
+  await expect(page.getByTestId('notification')).toContainText('Test alert');
+});
+
+test('a chosen photo survives a reload', async ({ page }) => {
+  await openPreview(page, 'demo=season');
+  await page.getByRole('tab', { name: 'Squad' }).click();
+  await page.getByRole('button', { name: 'Add player' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Aaron');
+  page.once('filechooser', (chooser) => chooser.setFiles(path.join(PROJECT_DIRECTORY, 'assets/images/icon.png')));
+  await page.getByRole('button', { name: 'Choose a photo' }).click();
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: /Aaron/ }).waitFor();
+
+  await reloadPreview(page);
+  await page.getByRole('tab', { name: 'Squad' }).click();
+
+  await expect(page.getByRole('button', { name: /Aaron/ }).locator('img')).toHaveAttribute(
+    'src',
+    /^data:image\/jpeg;base64,./,
+  );
+});
