@@ -21,6 +21,10 @@ function scrollToText(text: string | RegExp): Step {
       .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
+function waitForText(text: string | RegExp): Step {
+  return (page) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+}
+
 function createScene(name: string, demo: 'season' | 'overfull', steps: readonly Step[]): Scene {
   return {
     name,
@@ -43,13 +47,14 @@ const fillDisk: Step = (page) => setFailure(page, 'write');
 const failReads: Step = (page) => setFailure(page, 'read');
 const addOurGoal = pressControl(/^Add a goal for/);
 
-const RECORD = [openPlayedFixture, pressControl('Match record')];
+const RECORD = [openPlayedFixture, pressControl('Match record'), waitForText('Timeline')];
 const MINUTES = [...RECORD, pressControl('Minutes', 'radio')];
 const PLAYER_SHEET = [...MINUTES, pressControl(/\d+ min, as planned, Started/)];
 const RATINGS = [...RECORD, pressControl('Ratings', 'radio')];
 const GOAL_SHEET = [...RECORD, pressControl(/, Goal · Assist/)];
 const RESULT_FORM = [pressControl(/Next match/i), pressControl('Enter result')];
-const SAVED_RESULT = [...RESULT_FORM, pressControl('Save result')];
+const SAVE_RESULT = [pressControl('Save result'), waitForText('Timeline')];
+const SAVED_RESULT = [...RESULT_FORM, ...SAVE_RESULT];
 const NAMED_SCORER = [
   ...RESULT_FORM,
   addOurGoal,
@@ -68,7 +73,7 @@ export const scenes: Scene[] = [
   ]),
   createScene('record-timeline-overfull', 'overfull', RECORD),
   createScene('record-timeline-empty', 'season', SAVED_RESULT),
-  createScene('record-manual', 'season', [...NAMED_SCORER, pressControl('Save result')]),
+  createScene('record-manual', 'season', [...NAMED_SCORER, ...SAVE_RESULT]),
   createScene('record-load-error', 'season', [
     openPlayedFixture,
     scrollToText('Match record'),
@@ -97,7 +102,7 @@ export const scenes: Scene[] = [
     ...PLAYER_SHEET,
     fillField('Played', '28'),
     pressControl('Save minutes'),
-    scrollToText('Timeline'),
+    scrollToText(/^The minutes add up/),
   ]),
   createScene('record-player-sheet', 'season', PLAYER_SHEET),
   createScene('record-player-invalid', 'season', [
@@ -105,7 +110,12 @@ export const scenes: Scene[] = [
     fillField('Played', '99'),
     pressControl('Save minutes'),
   ]),
-  createScene('record-add-player', 'season', [...MINUTES, pressControl('Add a player')]),
+  createScene('record-add-player', 'season', [...MINUTES, pressControl(/^Add a player/)]),
+  createScene('record-time-played', 'season', [
+    ...MINUTES,
+    pressControl(/^Time played/),
+    pressControl('Decrease 2nd half minutes'),
+  ]),
   createScene('record-ratings', 'season', [...RATINGS, scrollToText('Timeline')]),
   createScene('record-ratings-overfull', 'overfull', [...RATINGS, scrollToText('Timeline')]),
   createScene('record-ratings-empty', 'season', [...SAVED_RESULT, pressControl('Ratings', 'radio')]),
@@ -130,7 +140,12 @@ export const scenes: Scene[] = [
     fillField(/^Minutes played/, '70'),
     scrollToText('Minutes'),
   ]),
-  createScene('record-result-save-error', 'season', [...RESULT_FORM, fillDisk, pressControl('Save result')]),
+  createScene('record-result-save-error', 'season', [
+    ...RESULT_FORM,
+    fillDisk,
+    pressControl('Save result'),
+    waitForText(/storage is full/),
+  ]),
   createScene('record-result-overfull', 'overfull', NAMED_SCORER),
   createScene('record-result-minutes-overfull', 'overfull', [...RESULT_FORM, scrollToText('Minutes')]),
 ];

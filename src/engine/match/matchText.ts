@@ -6,6 +6,11 @@ import type { UpcomingChange } from './forecast';
 import { isLastHalf } from './matchClock';
 import type { MatchState } from './MatchState';
 
+interface MatchPeriod {
+  setup: { halves: number };
+  halfIndex: number;
+}
+
 const ORDINALS = ['1st', '2nd', '3rd', '4th'];
 const PERIOD_NOUNS = ['match', 'half', 'period', 'quarter'];
 
@@ -21,12 +26,12 @@ export const LOGGED_EVENT_LABELS: Record<LoggedEventType, string> = {
 };
 
 /** Returns "match", "half", "period" or "quarter". */
-export function getPeriodNoun({ setup }: MatchState): string {
+export function getPeriodNoun({ setup }: MatchPeriod): string {
   return PERIOD_NOUNS[setup.halves - 1];
 }
 
 /** Returns the current half's name, such as "2nd half". */
-export function getPeriodName(state: MatchState): string {
+export function getPeriodName(state: MatchPeriod): string {
   return state.setup.halves === 1 ? 'Match' : `${ORDINALS[state.halfIndex]} ${getPeriodNoun(state)}`;
 }
 

@@ -8,6 +8,7 @@ import {
   clearRecord,
   excludePlayer,
   setEvents,
+  setPlayedHalfMinutes,
   setPlayerMinutes,
   setReviews,
   type PlayerReview,
@@ -31,6 +32,7 @@ export interface RecordState {
   /** Adds the player to the record if they are not in it. */
   savePlayerMinutes(fixtureId: string, playerId: string, edit: PlayerMinutesEdit): Promise<void>;
   removePlayerMatch(fixtureId: string, playerId: string): Promise<void>;
+  savePlayedHalfMinutes(fixtureId: string, minuteCounts: readonly number[]): Promise<void>;
   saveReviews(fixtureId: string, reviews: readonly PlayerReview[]): Promise<void>;
   clearResult(fixtureId: string): Promise<void>;
 }
@@ -81,6 +83,9 @@ export const recordStore: StoreDefinition<RecordState> = (store, { database, ser
       editRecord(fixtureId, (record) => setPlayerMinutes(record, playerId, edit)),
 
     removePlayerMatch: (fixtureId, playerId) => editRecord(fixtureId, (record) => excludePlayer(record, playerId)),
+
+    savePlayedHalfMinutes: (fixtureId, minuteCounts) =>
+      editRecord(fixtureId, (record) => setPlayedHalfMinutes(record, minuteCounts)),
 
     saveReviews: (fixtureId, reviews) => editRecord(fixtureId, (record) => setReviews(record, reviews)),
 

@@ -64,6 +64,7 @@ test.each<[string, (state: RecordState) => Promise<void>]>([
     'saveReviews',
     (state) => state.saveReviews(FIXTURE_ID, [{ playerId: 'player-1', rating: 4, note: null, potm: true }]),
   ],
+  ['savePlayedHalfMinutes', (state) => state.savePlayedHalfMinutes(FIXTURE_ID, [20, 10])],
   ['clearResult', (state) => state.clearResult(FIXTURE_ID)],
 ])('%s leaves the record as it was when the disk fills midway', async (_name, runAction) => {
   const stores = await openTestStores(buildRecordSeed());

@@ -47,6 +47,14 @@ export function setPlayerMinutes(record: MatchRecord, playerId: string, edit: Pl
   return replacePlayerMatch(nextRecord, clampMinutes(row, getMatchMinutes(record.fixture)));
 }
 
+/** Changes how long each half lasted, and moves the minutes with it. */
+export function setPlayedHalfMinutes(record: MatchRecord, playedHalfMinutes: readonly number[]): MatchRecord {
+  return applyTimelineChange(record, {
+    ...record,
+    fixture: { ...record.fixture, playedHalfMinutes: [...playedHalfMinutes] },
+  });
+}
+
 export function includePlayer(record: MatchRecord, playerId: string): MatchRecord {
   if (record.playerMatches.some((row) => row.playerId === playerId)) return record;
   return { ...record, playerMatches: [...record.playerMatches, createPlayerMatch(record.fixture, playerId)] };

@@ -9,11 +9,14 @@ import { getCreditedMinutes, type MatchRecord } from './MatchRecord';
 import { isTimelineComplete } from './recordMinutes';
 
 /** Returns "Started · 25 min in goal", or an empty string when there is nothing to add to the minutes. */
-export function describeRole({ started, keeperMinutes, possibleMinutes }: PlayerMatch, matchMinutes: number): string {
+export function describeRole(
+  { started, keeperMinutes, possibleMinutes }: PlayerMatch,
+  creditedMinutes: number,
+): string {
   return compact([
     started && 'Started',
     keeperMinutes > 0 && `${keeperMinutes} min in goal`,
-    possibleMinutes < matchMinutes && `Available for ${possibleMinutes} min`,
+    possibleMinutes < creditedMinutes && `Available for ${possibleMinutes} min`,
   ]).join(' · ');
 }
 

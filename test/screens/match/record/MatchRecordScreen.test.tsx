@@ -82,11 +82,28 @@ test('taking away a start takes away its minutes', async () => {
 
 test('adds a forgotten player with their minutes', async () => {
   const app = await openMinutes();
-  await app.pressControl('Add a player');
+  await app.pressControl(/^Add a player/);
   await app.pressControl(/Hana/);
   await app.fillField('Played', '10');
   await app.pressControl('Add to match');
   expect(await screen.findByRole('button', { name: 'Hana, 10 min, 10 min over plan' })).toBeVisible();
+});
+
+test('shortening a half takes the time from those who were on', async () => {
+  const app = await openMinutes();
+  await app.pressControl(/^Time played/);
+  await app.pressControl('Decrease 2nd half minutes');
+  await app.pressControl('Save time played');
+  expect(await screen.findByRole('button', { name: 'Finn, 19 min, 1 min under plan' })).toBeVisible();
+});
+
+test('changes the scorer of a goal', async () => {
+  const app = await openRecord();
+  await app.pressControl(/^Dev, Goal/);
+  await app.pressControl('Scorer: Edit');
+  await app.chooseOption('Scorer', 'Chloe');
+  await app.pressControl('Save event');
+  expect(await screen.findByRole('button', { name: 'Chloe, Goal · Assist: Ben, minute 12' })).toBeVisible();
 });
 
 test('shares the summary without the score unless the coach adds it', async () => {

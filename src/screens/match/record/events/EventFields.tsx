@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch, type Control } from 'react-hook-form';
-import { ChipGroup, Field, FormTextField, type Option } from '@/components/ui';
+import { Field, FormTextField, type Option } from '@/components/ui';
 import { listUnassistedGoals, type EventDraft, type EventInput } from '@/engine/match/record/eventDraft';
 import { EVENT_RULES, type EventField } from '@/engine/match/record/eventRules';
 import type { MatchRecord } from '@/engine/match/record/MatchRecord';
 import type { GetPlayerName } from '@/engine/rota/types';
 import type { MatchEventType } from '@/types/record';
 import { listPositionOptions } from '../positionOptions';
+import { ExpandableChips } from './ExpandableChips';
 
 type ChoiceField = Exclude<EventField, 'minute'>;
 
@@ -46,13 +47,15 @@ const TEXTS_BY_TYPE: Partial<Record<MatchEventType, Partial<Record<ChoiceField, 
 
 interface EventFieldsProps {
   control: Control<EventInput, unknown, EventDraft>;
+  /** The event as it was opened. A field that already had a value shows only that value at first. */
+  draft: EventDraft;
   record: MatchRecord;
   getName: GetPlayerName;
 }
 
 /** The fields that the chosen type of event has. */
-export function EventFields({ control, record, getName }: EventFieldsProps): ReactElement {
-  const [eventId, type] = useWatch({ control, name: ['id', 'type'] });
+export function EventFields({ control, draft, record, getName }: EventFieldsProps): ReactElement {
+  const type = useWatch({ control, name: 'type' });
   const rule = EVENT_RULES[type];
 
   function listOptions(field: ChoiceField): Option<string | null>[] {
@@ -60,7 +63,7 @@ export function EventFields({ control, record, getName }: EventFieldsProps): Rea
     if (field !== 'linkedEventId') {
       return record.playerMatches.map(({ playerId }) => ({ value: playerId, label: getName(playerId) }));
     }
-    return listUnassistedGoals(record.events.filter((event) => event.id !== eventId)).map(
+    return listUnassistedGoals(record.events.filter((event) => event.id !== draft.id)).map(
       ({ id, playerId, minute }) => ({
         value: id,
         label: `${playerId ? getName(playerId) : 'No scorer'}${minute === null ? '' : ` ${minute}′`}`,
@@ -82,7 +85,14 @@ export function EventFields({ control, record, getName }: EventFieldsProps): Rea
         name={name}
         render={({ field, fieldState }) => (
           <Field label={label} hint={hint} errorMessage={hint ? undefined : fieldState.error?.message}>
-            <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+            <ExpandableChips
+              label={label}
+              options={options}
+              value={field.value}
+              onChange={field.onChange}
+              isShownAtFirst={() => draft[name] === null}
+              expandLabel="Edit"
+            />
           </Field>
         )}
       />

@@ -69,7 +69,7 @@ function EventForm(props: EventSheetProps): ReactElement {
   return (
     <>
       <EventTypePicker types={types} value={input.type} isNewEvent={eventId === null} onChange={changeType} />
-      <EventFields control={form.control} record={record} getName={getName} />
+      <EventFields control={form.control} draft={draft} record={record} getName={getName} />
       {effect ? <Notice tone="accent" message={effect} /> : null}
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <Button label="Save event" isBusy={submit.isRunning} onPress={submit.run} />

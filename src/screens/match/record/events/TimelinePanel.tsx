@@ -26,10 +26,27 @@ export function TimelinePanel({ view: { record, getName } }: { view: RecordView 
   }
 
   const addButton = (
-    <Button label="Add event" icon={Plus} variant="secondary" onPress={() => setDraft(createEventDraft('goal'))} />
+    <Button
+      label="Add event"
+      icon={Plus}
+      variant="secondary"
+      size="small"
+      onPress={() => setDraft(createEventDraft('goal'))}
+    />
   );
   return (
     <>
+      {events.length > 0 ? (
+        addButton
+      ) : (
+        <EmptyState
+          illustration="pitch"
+          title="Nothing logged"
+          message="Add any goals, saves or cards that you remember."
+        >
+          {addButton}
+        </EmptyState>
+      )}
       {changeCount > 0 && (
         <ListCard>
           <SwitchRow
@@ -45,17 +62,6 @@ export function TimelinePanel({ view: { record, getName } }: { view: RecordView 
         getName={getName}
         onEdit={setDraft}
       />
-      {events.length > 0 ? (
-        addButton
-      ) : (
-        <EmptyState
-          illustration="pitch"
-          title="Nothing logged"
-          message="Add any goals, saves or cards that you remember."
-        >
-          {addButton}
-        </EmptyState>
-      )}
       {draft && (
         <EventSheet
           draft={draft}

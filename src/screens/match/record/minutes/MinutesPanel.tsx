@@ -1,14 +1,17 @@
+import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PlayerAvatar } from '@/components/PlayerAvatar';
-import { Button, ListCard, ListRow, Section, Sheet, Text } from '@/components/ui';
+import { Icon, ListCard, ListRow, Section, Sheet, Text } from '@/components/ui';
 import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
+import { getCreditedMinutes } from '@/engine/match/record/MatchRecord';
 import { getPlayedMinutes } from '@/engine/rota/summary';
 import { createStylesHook, spacing } from '@/theme';
 import type { RecordView } from '../useRecordView';
 import { MinutesRow } from './MinutesRow';
 import { PlayerMinutesSheet } from './PlayerMinutesSheet';
+import { TimePlayedSheet } from './TimePlayedSheet';
 import { TotalWarnings } from './TotalWarnings';
 
 function PlanLegend(): ReactElement {
@@ -27,6 +30,8 @@ export function MinutesPanel({ view }: { view: RecordView }): ReactElement {
   const { record, plan, players, getPlayer } = view;
   const [editedPlayerId, setEditedPlayerId] = useState<string | null>(null);
   const [isChoosingPlayer, setIsChoosingPlayer] = useState(false);
+  const [isEditingTime, setIsEditingTime] = useState(false);
+  const matchMinutes = getMatchMinutes(record.fixture);
   const absentPlayers = players.filter((player) => !record.playerMatches.some((row) => row.playerId === player.id));
 
   function choosePlayer(playerId: string): void {
@@ -45,16 +50,30 @@ export function MinutesPanel({ view }: { view: RecordView }): ReactElement {
               key={row.playerId}
               player={getPlayer(row.playerId)}
               playerMatch={row}
-              matchMinutes={getMatchMinutes(record.fixture)}
+              fixture={record.fixture}
               plannedMinutes={plan.length > 0 ? getPlayedMinutes(plan, row.playerId) : null}
               onPress={() => setEditedPlayerId(row.playerId)}
             />
           ))}
         </ListCard>
       </Section>
-      {absentPlayers.length > 0 && (
-        <Button label="Add a player" icon={UserPlus} variant="secondary" onPress={() => setIsChoosingPlayer(true)} />
-      )}
+      <ListCard>
+        {absentPlayers.length > 0 && (
+          <ListRow
+            title="Add a player"
+            subtitle="Someone who was there but isn’t listed"
+            leading={<Icon icon={UserPlus} colour="accent" />}
+            onPress={() => setIsChoosingPlayer(true)}
+          />
+        )}
+        <ListRow
+          title="Time played"
+          subtitle={`${getCreditedMinutes(record.fixture)} of ${matchMinutes} min`}
+          leading={<Icon icon={Timer} colour="accent" />}
+          onPress={() => setIsEditingTime(true)}
+        />
+      </ListCard>
+      {isEditingTime && <TimePlayedSheet fixture={record.fixture} onClose={() => setIsEditingTime(false)} />}
       {isChoosingPlayer && (
         <Sheet title="Who else was there?" onClose={() => setIsChoosingPlayer(false)}>
           <ListCard>

@@ -2,29 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayerAvatar } from '@/components/PlayerAvatar';
 import { ProgressBar, Text, Touchable } from '@/components/ui';
+import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
+import { getCreditedMinutes } from '@/engine/match/record/MatchRecord';
 import { describePlanDifference, describeRole } from '@/engine/match/record/minutesText';
 import { spacing } from '@/theme';
+import type { Fixture } from '@/types/fixture';
 import type { Player } from '@/types/player';
 import type { PlayerMatch } from '@/types/record';
 
 interface MinutesRowProps {
   player: Player;
   playerMatch: PlayerMatch;
-  matchMinutes: number;
+  fixture: Fixture;
   /** Null when the match had no plan. */
   plannedMinutes: number | null;
   onPress(): void;
 }
 
-export function MinutesRow({
-  player,
-  playerMatch,
-  matchMinutes,
-  plannedMinutes,
-  onPress,
-}: MinutesRowProps): ReactElement {
+export function MinutesRow({ player, playerMatch, fixture, plannedMinutes, onPress }: MinutesRowProps): ReactElement {
   const { minutesPlayed } = playerMatch;
-  const role = describeRole(playerMatch, matchMinutes);
+  const matchMinutes = getMatchMinutes(fixture);
+  const role = describeRole(playerMatch, getCreditedMinutes(fixture));
   const planDifference = plannedMinutes === null ? '' : describePlanDifference(minutesPlayed, plannedMinutes);
   const isUnderPlan = plannedMinutes !== null && minutesPlayed < plannedMinutes;
   return (

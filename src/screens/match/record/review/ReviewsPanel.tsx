@@ -51,7 +51,7 @@ export function ReviewsPanel({ view, onEdit }: { view: RecordView; onEdit(): voi
   }
   return (
     <>
-      <Button label="Edit ratings and notes" icon={Pencil} variant="secondary" onPress={onEdit} />
+      <Button label="Edit ratings and notes" icon={Pencil} variant="secondary" size="small" onPress={onEdit} />
       <ListCard>
         {playerMatches.map((row) => (
           <ReviewRow key={row.playerId} player={view.getPlayer(row.playerId)} review={row} />
