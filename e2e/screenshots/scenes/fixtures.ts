@@ -30,6 +30,10 @@ function clickRole(role: 'tab' | 'radio' | 'checkbox', name: string): Step {
   return (page) => page.getByRole(role, { name }).first().click();
 }
 
+function waitForText(text: string): Step {
+  return (page) => page.getByText(text).waitFor();
+}
+
 function waitForButton(name: string): Step {
   return (page) => page.getByRole('button', { name }).waitFor();
 }
@@ -77,6 +81,15 @@ export const scenes: Scene[] = [
   buildScene('day-players', SEASON, [FESTIVAL, clickRole('radio', 'Players'), clickRole('checkbox', 'Ben')]),
   buildScene('day-minutes', SEASON, [...PLAN_DAY, clickRole('radio', 'Minutes')]),
   buildScene('day-minutes-unplanned', SEASON, [FESTIVAL, clickRole('radio', 'Minutes')]),
+  buildScene('day-after-game', SEASON, [
+    ...PLAN_DAY,
+    /09:30/,
+    'Enter result',
+    'Save result',
+    waitForText('Timeline'),
+    'Back',
+    /see the whole day/,
+  ]),
   buildScene('day-delete', SEASON, [FESTIVAL, 'Delete tournament day']),
   buildScene('day-overfull', OVERFULL, [FESTIVAL]),
 ];
