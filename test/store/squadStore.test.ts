@@ -11,9 +11,10 @@ import {
   FIXTURE_ID,
   openTestStores,
   TEAM_ID,
+  type SeedData,
 } from '../builders';
 
-async function openSquad(seed) {
+async function openSquad(seed: SeedData) {
   const stores = await openTestStores(seed);
   return { ...stores, squad: stores.getState(squadStore) };
 }

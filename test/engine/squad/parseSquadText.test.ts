@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { parseSquadText, readSquadText } from '@/engine/squad/parseSquadText';
 
 /** Formats each player as "name|number|positions", without trailing empty fields. */
-function summarise(text) {
+function summarise(text: string) {
   return parseSquadText(text).map(({ name, number, positions }) =>
     [name, number ?? '', positions.join('/')].join('|').replace(/\|+$/, ''),
   );

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import type { Player } from '@/types/player';
 import { buildPlayer } from '../../builders';
 import { renderApp } from '../../renderApp';
 
-async function pasteSquad(text, players = []) {
+async function pasteSquad(text: string, players: Player[] = []) {
   const app = await renderApp({ players });
-  const pressButton = async (label) => app.user.press(await screen.findByRole('button', { name: label }));
+  const pressButton = async (label: string | RegExp) =>
+    app.user.press(await screen.findByRole('button', { name: label }));
   await app.user.press(await screen.findByRole('tab', { name: 'Squad' }));
   await pressButton('Paste a squad');
   await app.user.paste(await screen.findByLabelText('Players'), text);

@@ -1,13 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { Player } from '@/types/player';
 import { buildSquad } from '../../builders';
 import { renderApp } from '../../renderApp';
 
-async function fillNewPlayer(name, players = []) {
+async function fillNewPlayer(name: string, players: Player[] = []) {
   const app = await renderApp({ players });
   await app.user.press(await screen.findByRole('tab', { name: 'Squad' }));
   await app.user.press(await screen.findByRole('button', { name: 'Add player' }));
   await app.user.paste(await screen.findByLabelText('Name'), name);
-  return { ...app, pressButton: async (label) => app.user.press(await screen.findByRole('button', { name: label })) };
+  return {
+    ...app,
+    pressButton: async (label: string | RegExp) => app.user.press(await screen.findByRole('button', { name: label })),
+  };
 }
 
 test('a saved player shows in the squad with positions in the order chosen', async () => {

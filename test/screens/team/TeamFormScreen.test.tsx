@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildSquad, buildTeam } from '../../builders';
+import { buildSquad, buildTeam, type SeedData } from '../../builders';
 import { renderApp } from '../../renderApp';
 
-async function fillFirstTeam(name) {
+async function fillFirstTeam(name: string) {
   const app = await renderApp();
   await app.user.paste(await screen.findByLabelText('Team name'), name);
   return app;
 }
 
-async function openTeamEditor(seed) {
+async function openTeamEditor(seed: SeedData) {
   const app = await renderApp(seed);
   await app.user.press(await screen.findByRole('button', { name: 'Riverside U10, switch team' }));
   await app.user.press(screen.getByRole('button', { name: 'Edit Riverside U10' }));
