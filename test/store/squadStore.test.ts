@@ -33,8 +33,8 @@ test('a player with match history is archived instead of deleted', async () => {
 
 test('deleting a player removes them from planned rotas', async () => {
   const assignments = [
-    { playerId: 'player-1', slotIndex: 0, slotPosition: 'GK' },
-    { playerId: 'player-2', slotIndex: 1, slotPosition: 'DEF' },
+    { playerId: 'player-1', slotIndex: 0, slotPosition: 'GK' as const },
+    { playerId: 'player-2', slotIndex: 1, slotPosition: 'DEF' as const },
   ];
   const { squad, database } = await openSquad({
     players: buildSquad(2),
