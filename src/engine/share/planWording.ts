@@ -43,7 +43,7 @@ export function describeMinutes({ players, wholeGameKeeperId }: RotaSummary): st
   const excludedId = isEqualForAll ? null : wholeGameKeeperId;
   const minutes = players.filter((player) => player.playerId !== excludedId).map((player) => player.minutes);
   const range = uniq([Math.min(...minutes), Math.max(...minutes)]).join('–');
-  return `${excludedId === null ? 'Everyone plays' : 'Outfield players get'} ${range} min`;
+  return `${excludedId === null ? 'Everyone plays' : 'Outfielders play'} ${range} min`;
 }
 
 export function describeKeepers(segments: readonly PlannedSegment[], getName: GetPlayerName): string {

@@ -114,7 +114,7 @@ export function renderTeamSheet(plan: SharedPlan): string {
     subtitle: `${describeKickOff(fixture)} · ${fixture.halves} × ${fixture.halfLength} min`,
     css: TEAM_SHEET_CSS,
     bodyHtml: `<div class="top">
-<section class="lineup"><h2>Starting lineup · ${getFormation(fixture.formationId).name}</h2>${renderPitch(plan, getName)}</section>
+<section class="lineup"><h2>Starting line-up · ${getFormation(fixture.formationId).name}</h2>${renderPitch(plan, getName)}</section>
 <section class="changes"><h2>Changes</h2>${renderChanges(plan, getName)}</section>
 </div>
 <h2>${describeMinutes(plan.summary)} · a blank is a rest</h2>

@@ -64,8 +64,8 @@ export function useSwapActions(getName: GetPlayerName): { selectedCell: Cell | n
 
   const swapPlayers = useCallback(
     (swap: PlayerSwap) => {
-      selectCell(null);
       saveSwap(swap).then(([violation]) => {
+        selectCell(null);
         haptics.play('selection');
         const [firstName, secondName] = swap.playerIds.map((playerId) => getName(playerId));
         showToast({

@@ -16,7 +16,7 @@ const MODE_OPTIONS: readonly Option<KeeperMode>[] = [
 
 const MODE_HINTS: Record<KeeperMode, string> = {
   single: 'One keeper for the whole match. The others share the outfield time.',
-  shared: 'Two keepers swap halfway through, and both play outfield too.',
+  shared: 'They swap halfway, and both play outfield too.',
   everyone: 'Everyone takes one turn in goal, as far as the changes allow.',
 };
 

@@ -50,7 +50,7 @@ export function BenchFields({ form }: { form: RotaForm }): ReactElement {
             form={form}
             name="abilityBalance"
             title="Balance ability"
-            subtitle="Your strongest players never all rest at once."
+            subtitle="Your strongest never all rest at once."
           />
           <FormSwitch
             form={form}

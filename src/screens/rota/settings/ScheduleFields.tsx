@@ -18,6 +18,7 @@ import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { getChangeMinutes, type Schedule } from '@/engine/rota/schedule';
 import { DEFAULT_CHANGE_INTERVAL } from '@/engine/rota/settings';
 import { formatChangeMinute } from '@/engine/share/planWording';
+import { spacing } from '@/theme';
 import { formatCount, formatList } from '@/utils/labels';
 import { addTypedMinutes, findScheduleError, type RotaForm } from './formSchema';
 
@@ -56,6 +57,7 @@ function CustomMinutes({ form, match, minutes }: { form: RotaForm; match: Match;
         hint={`From 1 to ${getMatchMinutes(match) - 1}, counted from kick-off.`}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
+        style={styles.field}
         returnKeyType="done"
         onSubmitEditing={() => addTypedMinutes(form, match)}
       />
@@ -143,4 +145,7 @@ export function ScheduleFields({ form, match }: { form: RotaForm; match: Match }
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });
+const styles = StyleSheet.create({
+  field: { marginTop: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

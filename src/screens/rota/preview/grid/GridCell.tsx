@@ -1,10 +1,12 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
-import { COMPACT_MAX_FONT_SCALE, createStylesHook, MIN_TOUCH_SIZE, radius, useTheme } from '@/theme';
+import { createStylesHook, MIN_TOUCH_SIZE, radius, TEXT_STYLES, useTheme } from '@/theme';
 import type { Position } from '@/types/player';
 import { POSITION_LABELS } from '@/utils/labels';
 import { CELL_GAP } from './gridLayout';
+import { HOLD_DURATION_MS } from './useColumnDrag';
 
 /** `away` is the time before a late arrival. */
 export type CellContent = Position | 'bench' | 'away';
@@ -22,28 +24,41 @@ export function GridCell({ content, label, isSelected, onPress }: GridCellProps)
   const styles = useStyles();
   const { tints } = useTheme();
   const isOnPitch = content !== 'bench' && content !== 'away';
-  const props = {
-    'aria-label': `${label}: ${isOnPitch ? POSITION_LABELS[content] : content}`,
-    style: [
-      styles.cell,
-      isOnPitch ? { backgroundColor: tints[content] } : styles[content],
-      isSelected && styles.selected,
-    ],
-    children: (
-      <Text
-        variant={isOnPitch ? 'figureSmall' : 'small'}
-        colour={isOnPitch ? content : 'textSecondary'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={isOnPitch ? COMPACT_MAX_FONT_SCALE : 1}
-      >
-        {content}
-      </Text>
-    ),
-  };
-  return onPress ? (
-    <Touchable {...props} aria-selected={isSelected} onPress={onPress} />
-  ) : (
-    <View accessible {...props} />
+  const fullLabel = `${label}: ${isOnPitch ? POSITION_LABELS[content] : content}`;
+  const style = [
+    styles.cell,
+    isOnPitch ? { backgroundColor: tints[content] } : styles[content],
+    isSelected && styles.selected,
+  ];
+  const text = (
+    <Text
+      variant="figureSmall"
+      colour={isOnPitch ? content : 'textSecondary'}
+      isCompact
+      style={!isOnPitch && styles.restText}
+    >
+      {content}
+    </Text>
+  );
+  if (!onPress) {
+    return (
+      <View accessible aria-label={fullLabel} style={style}>
+        {text}
+      </View>
+    );
+  }
+  // A hold belongs to the column's drag. Taking it as a long press keeps its release from also counting as a tap.
+  return (
+    <Touchable
+      aria-label={fullLabel}
+      aria-selected={isSelected}
+      onPress={onPress}
+      onLongPress={noop}
+      delayLongPress={HOLD_DURATION_MS}
+      style={style}
+    >
+      {text}
+    </Touchable>
   );
 }
 
@@ -58,5 +73,6 @@ const useStyles = createStylesHook(({ colours }) => ({
   },
   bench: { borderWidth: 1, borderColor: colours.border },
   away: { borderWidth: 1, borderColor: colours.border, borderStyle: 'dashed' },
+  restText: { fontSize: TEXT_STYLES.caption.fontSize },
   selected: { borderWidth: 2, borderColor: colours.text },
 }));

@@ -6,7 +6,7 @@ import { useServices } from '@/store/core/hooks';
 import { ROW_HEIGHT } from './gridLayout';
 
 /** A finger that moves sooner than this scrolls the grid instead. */
-const HOLD_DURATION_MS = 220;
+export const HOLD_DURATION_MS = 220;
 
 export interface RowDrag {
   fromRowIndex: number;

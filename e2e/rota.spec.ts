@@ -1,0 +1,63 @@
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import { renderTeamSheet } from '@/engine/share/renderTeamSheet';
+import { buildSharedPlan } from '../test/builders/buildSharedPlan';
+import { buildSquad } from '../test/builders/entities';
+import { openPreview } from './support/preview';
+import { generateRota, getButton, getStartingCell, openRotaSettings } from './support/rota';
+
+/** Longer than the hold that starts a drag. */
+const HOLD_DURATION_MS = 700;
+
+async function openRotaPreview(page: Page): Promise<void> {
+  await openPreview(page, 'demo=season');
+  await openRotaSettings(page, ['Kai']);
+  await generateRota(page);
+}
+
+async function getPlayerName(cell: Locator): Promise<string> {
+  return String(await cell.getAttribute('aria-label')).split(',')[0];
+}
+
+async function holdCell(page: Page, cell: Locator): Promise<void> {
+  await cell.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_DURATION_MS);
+}
+
+test('holding a cell and dragging it onto another swaps the two players', async ({ page }) => {
+  await openRotaPreview(page);
+  const [defenderCell, benchCell] = [getStartingCell(page, 'Defence'), getStartingCell(page, 'bench')];
+  const [defender, substitute] = [await getPlayerName(defenderCell), await getPlayerName(benchCell)];
+  const target = await benchCell.boundingBox();
+  if (!target) throw new Error('The bench cell has no bounding box');
+
+  await holdCell(page, defenderCell);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(getButton(page, `${substitute}, minute 0: Defence`)).toBeVisible();
+  await expect(getButton(page, `${defender}, minute 0: bench`)).toBeVisible();
+});
+
+test('a slow tap selects a cell like a quick one', async ({ page }) => {
+  await openRotaPreview(page);
+  await holdCell(page, getButton(page, /^Amara, minute 0:/));
+  await page.mouse.up();
+  await expect(page.getByText('Swap Amara')).toBeVisible();
+});
+
+const SHEET_CASES = [
+  { playerCount: 10, fixture: {} },
+  { playerCount: 16, fixture: { format: 11, halfLength: 45 } },
+  { playerCount: 26, fixture: { format: 11, halfLength: 35 } },
+  { playerCount: 60, fixture: { format: 11, halves: 4, halfLength: 60 } },
+];
+
+for (const { playerCount, fixture } of SHEET_CASES) {
+  test(`the team sheet of ${playerCount} players with long names prints on one page`, async ({ page }) => {
+    const players = buildSquad(playerCount, (index) => ({ name: `Maximiliana${index} Featherstonehaugh-Cholmond` }));
+    await page.setContent(renderTeamSheet(buildSharedPlan(players, fixture)));
+    const pdf = await page.pdf({ preferCSSPageSize: true });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  });
+}
