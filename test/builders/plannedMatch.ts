@@ -17,7 +17,11 @@ export interface PlannedMatchOptions {
 }
 
 /** Every 5 minutes the two who have waited longest take the next two outfield slots. The first player stays in slot 0. */
-function buildSegments(fixture: Fixture, playerIds: readonly string[], unchangedMinutes: readonly number[]): RotaSegment[] {
+function buildSegments(
+  fixture: Fixture,
+  playerIds: readonly string[],
+  unchangedMinutes: readonly number[],
+): RotaSegment[] {
   const { slots } = getFormation(fixture.formationId);
   const lineup = playerIds.slice(0, slots.length);
   const bench = playerIds.slice(slots.length);
@@ -29,7 +33,11 @@ function buildSegments(fixture: Fixture, playerIds: readonly string[], unchanged
       bench.push(lineup[slotIndex]);
       lineup[slotIndex] = substituteId;
     }
-    const assignments = lineup.map((playerId, slotIndex) => ({ playerId, slotIndex, slotPosition: slots[slotIndex].position }));
+    const assignments = lineup.map((playerId, slotIndex) => ({
+      playerId,
+      slotIndex,
+      slotPosition: slots[slotIndex].position,
+    }));
     return { ...range, assignments, id: `${fixture.id}-${range.startMinute}`, fixtureId: fixture.id, version: 1 };
   });
 }
@@ -57,7 +65,12 @@ export function buildPlannedMatch(options: PlannedMatchOptions = {}): SeedData {
     players,
     fixtures: [fixture],
     availability: fixturePlayers.map((player) =>
-      buildAvailability({ fixtureId, playerId: player.id, present: player.present, arrivedMinute: player.arrivedMinute }),
+      buildAvailability({
+        fixtureId,
+        playerId: player.id,
+        present: player.present,
+        arrivedMinute: player.arrivedMinute,
+      }),
     ),
     rotaSettings: [buildRotaSettings({ fixtureId, keeperMode: 'single', keeperIds: [presentIds[0]] })],
     rotas: [buildRota({ fixtureId, signature: getRotaSignature(fixture, fixturePlayers) })],

@@ -49,3 +49,9 @@ export function formatDuration(durationMs: number): string {
   const secondCount = Math.floor(Math.max(0, durationMs) / SECOND_MS);
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
+
+/** Formats `addedMs` as "+1:20", or as "+14 h" for a clock that was forgotten. */
+export function formatAddedTime(addedMs: number): string {
+  const hourCount = Math.floor(addedMs / (60 * MINUTE_MS));
+  return hourCount > 0 ? `+${hourCount} h` : `+${formatDuration(addedMs)}`;
+}

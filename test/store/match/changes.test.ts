@@ -55,7 +55,9 @@ describe('planned changes', () => {
     const driver = await startMatch();
     await driver.advanceClock(2);
     await driver.performAction({ type: 'movePlayer', playerId: ISAAC, slotIndex: 1 });
-    expect(driver.getMatch().nextChange?.change.substitutions).toMatchObject([{ onPlayerId: JUDE, offPlayerId: CHLOE }]);
+    expect(driver.getMatch().nextChange?.change.substitutions).toMatchObject([
+      { onPlayerId: JUDE, offPlayerId: CHLOE },
+    ]);
   });
 
   test('treats a swap in the first minute as a change of starter', async () => {
@@ -116,7 +118,9 @@ describe('injuries and cards', () => {
   test('refuses a substitute for a player who was sent off', async () => {
     const driver = await startMatch();
     await driver.logEvent('red', BEN);
-    await expect(driver.performAction({ type: 'movePlayer', playerId: KAI, slotIndex: 1 })).rejects.toThrow('no longer possible');
+    await expect(driver.performAction({ type: 'movePlayer', playerId: KAI, slotIndex: 1 })).rejects.toThrow(
+      'no longer possible',
+    );
   });
 
   test('stays a player short when an outfield player takes over from a keeper who was sent off', async () => {

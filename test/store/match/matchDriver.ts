@@ -62,10 +62,18 @@ export async function openMatch(seed: SeedData = buildPlannedMatch()) {
     kickOff: () => runTask(() => getStoreState().kickOff(FIXTURE_ID)),
     replan: () => runTask(() => getStoreState().replan()),
     undoAction: () => runTask(() => getStoreState().undoAction(getMatch().log.length - 1)),
-    advanceClock: (minuteCount: number, secondCount = 0) => runTask(() => services.clock.advanceSeconds(minuteCount * 60 + secondCount)),
-    logEvent: (eventType: LoggedEventType, playerId: string | null = null) => performAction({ type: 'logEvent', eventType, playerId }),
+    advanceClock: (minuteCount: number, secondCount = 0) =>
+      runTask(() => services.clock.advanceSeconds(minuteCount * 60 + secondCount)),
+    logEvent: (eventType: LoggedEventType, playerId: string | null = null) =>
+      performAction({ type: 'logEvent', eventType, playerId }),
     endHalf: (overrides: { isFullyCredited?: boolean; isMatchOver?: boolean } = {}) =>
-      performAction({ type: 'endHalf', halfIndex: getMatch().state.halfIndex, isFullyCredited: true, isMatchOver: false, ...overrides }),
+      performAction({
+        type: 'endHalf',
+        halfIndex: getMatch().state.halfIndex,
+        isFullyCredited: true,
+        isMatchOver: false,
+        ...overrides,
+      }),
     startHalf: () => performAction({ type: 'startHalf', halfIndex: getMatch().state.halfIndex }),
     /** Kills the app, leaves it closed for `closedMinutes` and launches it again. */
     async restartApp(closedMinutes = 0) {

@@ -23,7 +23,18 @@ const matchArbitrary = fc.record({
 });
 
 const STEP_TYPES = [
-  ...['advance', 'advance', 'advance', 'advance', 'undo', 'replan', 'restart', 'toggleClock', 'endHalf', 'correctClock'],
+  ...[
+    'advance',
+    'advance',
+    'advance',
+    'advance',
+    'undo',
+    'replan',
+    'restart',
+    'toggleClock',
+    'endHalf',
+    'correctClock',
+  ],
   ...['logEvent', 'holdChange', 'skipChange', 'makeChange', 'movePlayer', 'injury', 'injuryReturn', 'lateArrival'],
   ...['markAbsent', 'sinBin', 'sinBinReturn', 'powerPlayStart', 'powerPlayEnd'],
 ] as const;
@@ -130,15 +141,12 @@ test('the lineup only ever holds different, available players in open slots', ()
   }));
 
 test('the record at full time holds the forecast minutes of anyone flagged under half', () =>
-  checkProperty(
-    noop,
-    async (driver) => {
-      const { underHalfForecasts } = driver.getMatch();
-      await playToFullTime(driver);
-      const { players } = await driver.loadRecord();
-      expect(underHalfForecasts.map(({ playerId }) => players[playerId])).toMatchObject(underHalfForecasts);
-    },
-  ));
+  checkProperty(noop, async (driver) => {
+    const { underHalfForecasts } = driver.getMatch();
+    await playToFullTime(driver);
+    const { players } = await driver.loadRecord();
+    expect(underHalfForecasts.map(({ playerId }) => players[playerId])).toMatchObject(underHalfForecasts);
+  }));
 
 test('pending alerts always match the plan', () =>
   checkProperty((driver) => {
@@ -155,8 +163,11 @@ test('pending alerts always match the plan', () =>
     for (let fireAt = now + 1000; fireAt < endTime; fireAt += 1000) {
       const previousIds = listPitchIds(current);
       current = getStateAt(current, fireAt);
-      const onNames = listPitchIds(current).filter((playerId) => !previousIds.includes(playerId)).map(getName);
-      if (onNames.length > 0) expectedAlerts.push({ fireAt, body: expect.stringContaining(`On: ${onNames.join(', ')}.`) });
+      const onNames = listPitchIds(current)
+        .filter((playerId) => !previousIds.includes(playerId))
+        .map(getName);
+      if (onNames.length > 0)
+        expectedAlerts.push({ fireAt, body: expect.stringContaining(`On: ${onNames.join(', ')}.`) });
     }
     const substitutionAlerts = pendingAlerts.filter((alert) => alert.fireAt < endTime && alert.body.startsWith('On:'));
     expect(substitutionAlerts).toMatchObject(expectedAlerts);

@@ -5,7 +5,19 @@ import { getErrorMessage } from '@/types/errors';
 import type { LiveAction } from '@/types/liveAction';
 import { buildAvailability, FIXTURE_ID } from '../../builders';
 import { buildPlannedMatch } from '../../builders/plannedMatch';
-import { AMARA, BEN, DEV, FINN, ISAAC, KAI, LEO, openMatch, playToFullTime, startMatch, type MatchDriver } from './matchDriver';
+import {
+  AMARA,
+  BEN,
+  DEV,
+  FINN,
+  ISAAC,
+  KAI,
+  LEO,
+  openMatch,
+  playToFullTime,
+  startMatch,
+  type MatchDriver,
+} from './matchDriver';
 
 /** One of each kind of action that is possible at 6′. */
 const ACTIONS: readonly LiveAction[] = [

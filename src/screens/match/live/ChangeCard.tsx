@@ -135,7 +135,7 @@ export function ChangeCard(props: MatchProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colours, tints, scheme }) => ({
+const useStyles = createStylesHook(({ colours, scheme }) => ({
   card: {
     paddingHorizontal: 14,
     paddingTop: spacing.xxs,
@@ -145,7 +145,7 @@ const useStyles = createStylesHook(({ colours, tints, scheme }) => ({
     borderColor: 'transparent',
     backgroundColor: scheme === 'dark' ? colours.raised : colours.card,
   },
-  activeCard: { paddingTop: 6, paddingBottom: 6, borderColor: colours.warning, backgroundColor: tints.warning },
+  activeCard: { paddingTop: 6, paddingBottom: 6, borderColor: colours.warning, backgroundColor: colours.card },
   activeRows: { justifyContent: 'center', paddingTop: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },

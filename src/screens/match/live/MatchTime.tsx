@@ -1,17 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressBar, Text } from '@/components/ui';
-import type { TextProps } from '@/components/ui/Text';
-import { formatDuration, getHalfEndMs, SECOND_MS } from '@/engine/match/matchClock';
+import { formatAddedTime, formatDuration, getHalfEndMs, SECOND_MS } from '@/engine/match/matchClock';
 import type { MatchState } from '@/engine/match/MatchState';
 import { useAppStore } from '@/store/core/hooks';
 import { matchStore } from '@/store/match/matchStore';
-import { spacing } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, TEXT_STYLES, type ColourName, type TextVariant } from '@/theme';
 
 // Only the components in this file subscribe to the clock, so only they render again every second.
 
-interface TimeProps extends Pick<TextProps, 'variant' | 'colour'> {
+/** The widest digit of the figure font. */
+const DIGIT_WIDTH_EM = 0.475;
+
+interface FigureStyle {
+  variant: TextVariant;
+  colour?: ColourName;
+}
+
+interface TimeProps extends FigureStyle {
   state: MatchState;
+}
+
+interface CountdownBarProps {
+  state: MatchState;
+  startMs: number;
+  dueMs: number;
 }
 
 /** Before kick-off the store's clock, if any, is another match's. */
@@ -23,35 +36,50 @@ function useRemainingMs(state: MatchState, dueMs: number): number {
   return dueMs - Math.min(useClockMs(state), getHalfEndMs(state));
 }
 
-/** Stops at the half's end, and shows added time beside it. */
-export function ClockText({ state, variant, colour }: TimeProps): ReactElement {
-  const clockMs = useClockMs(state);
-  const addedMs = clockMs - getHalfEndMs(state);
+/** The figure font has no tabular digits, so each gets a box of one width and the time does not jitter. */
+function SteadyFigure({ text, variant, colour }: FigureStyle & { text: string }): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
+  const digitStyle = { minWidth: (TEXT_STYLES[variant].fontSize ?? 0) * fontScale * DIGIT_WIDTH_EM };
   return (
-    <View role="timer" style={styles.clock}>
-      <Text variant={variant} colour={colour} isCompact>
-        {formatDuration(Math.min(clockMs, getHalfEndMs(state)))}
-      </Text>
-      {addedMs >= SECOND_MS && (
-        <Text variant="figure" colour="warning" isCompact>
-          {`+${formatDuration(addedMs)}`}
+    <View accessible role="timer" aria-label={text} style={styles.figure}>
+      {Array.from(text, (character, index) => (
+        <Text
+          key={index}
+          variant={variant}
+          colour={colour}
+          align="center"
+          isCompact
+          style={/\d/.test(character) && digitStyle}
+        >
+          {character}
         </Text>
-      )}
+      ))}
     </View>
   );
 }
 
-export function Countdown({ state, dueMs, ...textProps }: TimeProps & { dueMs: number }): ReactElement {
+/** Stops at the half's end, and shows added time beside it. */
+export function ClockText({ state, ...figureStyle }: TimeProps): ReactElement {
+  const clockMs = useClockMs(state);
+  const addedMs = clockMs - getHalfEndMs(state);
   return (
-    <Text {...textProps} isCompact>
-      {formatDuration(useRemainingMs(state, dueMs))}
-    </Text>
+    <View style={styles.clock}>
+      <SteadyFigure {...figureStyle} text={formatDuration(Math.min(clockMs, getHalfEndMs(state)))} />
+      {addedMs >= SECOND_MS && <SteadyFigure variant="figure" colour="warning" text={formatAddedTime(addedMs)} />}
+    </View>
   );
 }
 
-export function CountdownBar({ state, startMs, dueMs }: TimeProps & { startMs: number; dueMs: number }): ReactElement {
+export function Countdown({ state, dueMs, ...figureStyle }: TimeProps & { dueMs: number }): ReactElement {
+  return <SteadyFigure {...figureStyle} text={formatDuration(useRemainingMs(state, dueMs))} />;
+}
+
+export function CountdownBar({ state, startMs, dueMs }: CountdownBarProps): ReactElement {
   const remainingFraction = useRemainingMs(state, dueMs) / Math.max(SECOND_MS, dueMs - startMs);
   return <ProgressBar fraction={1 - remainingFraction} tone="warning" height={4} />;
 }
 
-const styles = StyleSheet.create({ clock: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  figure: { flexDirection: 'row' },
+  clock: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

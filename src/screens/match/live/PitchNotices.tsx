@@ -57,7 +57,7 @@ export function PitchNotices({ match, controls }: MatchProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ tints }) => ({
+const useStyles = createStylesHook(({ colours }) => ({
   notice: {
     position: 'absolute',
     bottom: 10,
@@ -67,7 +67,7 @@ const useStyles = createStylesHook(({ tints }) => ({
     gap: 6,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.sm,
-    backgroundColor: tints.warning,
+    backgroundColor: colours.card,
   },
   left: { left: 10 },
   right: { right: 10 },
