@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, motion, radius, spacing } from '@/theme';
 import { IconButton } from './IconButton';
@@ -53,6 +53,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
