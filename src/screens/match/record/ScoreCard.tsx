@@ -67,10 +67,10 @@ export function ScoreCard({ teamName, fixture, header, controls, footer }: Score
     <Card variant={controls ? 'plain' : 'raised'}>
       {header}
       <View style={styles.score}>
-        <ScoreColumn side="ours" name={teamName} score={fixture.ourScore ?? 0} controls={controls} />
-        <Text aria-hidden variant="figureScore" colour="textSecondary" isCompact>
+        <Text aria-hidden variant="figureScore" colour="textSecondary" align="center" isCompact style={styles.dash}>
           –
         </Text>
+        <ScoreColumn side="ours" name={teamName} score={fixture.ourScore ?? 0} controls={controls} />
         <ScoreColumn side="theirs" name={fixture.opponent} score={fixture.theirScore ?? 0} controls={controls} />
       </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -79,7 +79,8 @@ export function ScoreCard({ teamName, fixture, header, controls, footer }: Score
 }
 
 const useStyles = createStylesHook(({ colours }) => ({
-  score: { flexDirection: 'row', marginTop: -spacing.sm },
+  score: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.sm },
+  dash: { position: 'absolute', left: 0, right: 0 },
   column: { flex: 1, gap: 12 },
   team: { flexGrow: 1 },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: 12 },

@@ -33,13 +33,12 @@ export function TimePlayedSheet({ fixture, onClose }: { fixture: Fixture; onClos
   return (
     <Sheet title="Time played" subtitle="For a match that was cut short, or ended by mistake." onClose={onClose}>
       <ListCard>{minuteCounts.map(renderHalf)}</ListCard>
-      {minuteCounts.some((count) => count < fixture.halfLength) && (
-        <Button
-          label="We played it all"
-          variant="secondary"
-          onPress={() => setMinuteCounts(minuteCounts.map(() => fixture.halfLength))}
-        />
-      )}
+      <Button
+        label="We played it all"
+        variant="secondary"
+        isDisabled={minuteCounts.every((count) => count === fixture.halfLength)}
+        onPress={() => setMinuteCounts(minuteCounts.map(() => fixture.halfLength))}
+      />
       <Button label="Save time played" isBusy={save.isRunning} onPress={save.run} />
     </Sheet>
   );

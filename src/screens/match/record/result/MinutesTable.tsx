@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { CheckMark, ListCard, Text, Touchable, useInputStyles } from '@/components/ui';
@@ -19,11 +19,14 @@ interface MinutesCellProps {
 function MinutesCell({ label, value, isInvalid, onChange }: MinutesCellProps): ReactElement {
   const inputStyles = useInputStyles();
   const { colours, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       aria-label={label}
       value={value}
       onChangeText={onChange}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       inputMode="numeric"
       returnKeyType="done"
       selectTextOnFocus
@@ -32,9 +35,11 @@ function MinutesCell({ label, value, isInvalid, onChange }: MinutesCellProps): R
       maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       style={[
         inputStyles.box,
+        inputStyles.singleLine,
         styles.column,
         styles.cell,
         { color: value === '0' ? colours.textSecondary : colours.text, backgroundColor: colours.background },
+        isFocused && inputStyles.focusedBox,
         isInvalid && inputStyles.invalidBox,
       ]}
     />
@@ -48,8 +53,8 @@ interface MinutesTableProps {
 }
 
 function MinutesTableRow({ draft, errors, hasKeeper, row }: MinutesTableProps & { row: PlayerMatch }): ReactElement {
-  const { input, preview, getPlayer, updateInput } = draft;
-  const { name } = getPlayer(row.playerId);
+  const { input, preview, getName, updateInput } = draft;
+  const name = getName(row.playerId);
   const index = input.players.findIndex((player) => player.playerId === row.playerId);
   const rowErrors = errors?.[index];
   const errorMessage = rowErrors?.minutesPlayed?.message ?? rowErrors?.keeperMinutes?.message;
@@ -76,7 +81,7 @@ function MinutesTableRow({ draft, errors, hasKeeper, row }: MinutesTableProps & 
     <View style={styles.rowFrame}>
       <View style={styles.row}>
         <View style={styles.name}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={name.includes(' ') ? 2 : 1}>
             {name}
           </Text>
           {row.possibleMinutes < getMatchMinutes(preview.fixture) && (
