@@ -1,7 +1,9 @@
 import { sum, sumBy, uniq } from 'es-toolkit';
 import { findAssignment } from './changes';
 import { EPSILON, getMeanSegmentMinutes, type Problem } from './problem';
+import { getSmallestExchange } from './search/bounds';
 import type { Goal } from './search/GoalTracker';
+import { getDeviationRange } from './search/minimiseSpread';
 import { BENCH, type Selection } from './Selection';
 import { getLatestLineup } from './stages/segments';
 import { getPlayedMinutes } from './summary';
@@ -52,13 +54,17 @@ export function createCatchUpGoal(problem: Problem, { minutes }: Selection): Goa
 }
 
 /** The spread only describes the two extreme players. This keeps everyone between them near target too. */
-export function createClosenessGoal(problem: Problem, { minutes }: Selection): Goal {
+export function createClosenessGoal(problem: Problem, selection: Selection): Goal {
+  const { minutes } = selection;
+  const { lowest, highest } = getDeviationRange(problem, selection);
+  // No swap brings two players closer when they already differ by no more than the smallest possible exchange.
+  const isSettled = highest - lowest <= getSmallestExchange(selection) + EPSILON;
   const scale = getMeanSegmentMinutes(problem) / 2;
   const targetMinutes = problem.targets.map((target) => target.minutes);
   return {
     scope: 'player',
     getCost: (player) => ((minutes[player] - targetMinutes[player]) / scale) ** 2,
-    stepCount: 600,
+    stepCount: isSettled ? 0 : 600,
   };
 }
 
@@ -86,7 +92,7 @@ function createLineupGoal(selection: Selection, segmentIndexes: readonly number[
     for (let player = 0; player < values.length; player++) if (roles[player][segment] !== BENCH) cost -= values[player];
     return cost;
   }
-  return { scope: 'segment', getCost, stepCount: 3000 };
+  return { scope: 'segment', getCost, stepCount: 2000 };
 }
 
 /** Goal 2: the coach asked for the most able lineup at kick-off, at the end, or both. */

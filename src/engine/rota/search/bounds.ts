@@ -76,3 +76,12 @@ function getUnavoidableWait({ segments, keepers }: Problem, start: number): numb
 export function getBenchLowerBound(problem: Problem): number {
   return Math.max(...problem.segments.map((_, start) => getUnavoidableWait(problem, start)));
 }
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second < EPSILON ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+/** Returns the number of credited minutes that every exchange between two players is a multiple of. */
+export function getSmallestExchange({ credits }: Selection): number {
+  return credits.flat().reduce(getGreatestCommonDivisor, 0);
+}

@@ -1,10 +1,11 @@
 import { sumBy, takeRightWhile } from 'es-toolkit';
 import { getRangeMinutes, isAvailableThroughout } from '../availability';
 import { findAssignment } from '../changes';
-import type { Problem } from '../problem';
-import { BENCH, type Selection } from '../Selection';
+import { EPSILON, type Problem } from '../problem';
+import { BENCH, OUTFIELD, type Selection } from '../Selection';
 import { getBenchLowerBound } from './bounds';
 import type { Goal } from './GoalTracker';
+import { getDeviationRange } from './minimiseSpread';
 import type { Search } from './Search';
 
 const STEP_COUNT = 5000;
@@ -51,6 +52,27 @@ class BenchSpells {
     return longestMinutes;
   }
 
+  /** Returns the fewest credited minutes with which `player` never waits longer than `maxMinutes`, ignoring the others. */
+  getFewestMinutes(player: number, maxMinutes: number): number {
+    const { roles, isLocked, credits } = this.selection;
+    let paths = [{ spellMinutes: this.elapsedMinutes[player], minutes: 0 }];
+    roles[player].forEach((role, segment) => {
+      const waitMinutes = this.waitMinutes[player][segment];
+      const canRest = role === BENCH || !isLocked[player][segment];
+      const canPlay = role !== BENCH || !isLocked[player][segment];
+      const playedMinutes =
+        Math.min(...paths.map((path) => path.minutes)) + credits[segment][role === BENCH ? OUTFIELD : role];
+      const restingPaths = paths
+        .map(({ spellMinutes, minutes }) => ({
+          spellMinutes: waitMinutes > 0 ? spellMinutes + waitMinutes : 0,
+          minutes,
+        }))
+        .filter((path) => canRest && path.spellMinutes <= maxMinutes);
+      paths = canPlay ? [...restingPaths, { spellMinutes: 0, minutes: playedMinutes }] : restingPaths;
+    });
+    return Math.min(...paths.map((path) => path.minutes));
+  }
+
   createGoal(maxMinutes: number, stepCount: number): Goal {
     return { scope: 'player', getCost: (player) => this.countOverruns(player, maxMinutes), stepCount };
   }
@@ -61,16 +83,26 @@ class BenchSpells {
  * lengthen it by `allowanceMinutes`.
  */
 export function minimiseBenchSpells(search: Search, allowanceMinutes: number): void {
-  const spells = new BenchSpells(search.problem, search.selection);
-  const lowerBound = getBenchLowerBound(search.problem);
-  const lastStep = search.stepCount + STEP_COUNT;
-  while (spells.getLongestMinutes() > lowerBound && search.stepCount < lastStep) {
-    const savedRoles = search.selection.copyRoles();
-    const overrunCount = search.minimise(
-      spells.createGoal(spells.getLongestMinutes() - 1, lastStep - search.stepCount),
+  const { problem, selection } = search;
+  const spells = new BenchSpells(problem, selection);
+  const lowerBound = getBenchLowerBound(problem);
+  const { highest } = getDeviationRange(problem, selection);
+  // A shared keeper, for one, has too few minutes left outside goal to break up the other half.
+  const canEveryoneAfford = (maxMinutes: number) =>
+    problem.targets.every(
+      (target, player) =>
+        !target.isRotating ||
+        spells.countOverruns(player, maxMinutes) === 0 ||
+        spells.getFewestMinutes(player, maxMinutes) <= target.minutes + highest + EPSILON,
     );
+  const lastStep = search.stepCount + STEP_COUNT;
+  while (search.stepCount < lastStep) {
+    const maxMinutes = spells.getLongestMinutes() - 1;
+    if (maxMinutes < lowerBound || !canEveryoneAfford(maxMinutes)) break;
+    const savedRoles = selection.copyRoles();
+    const overrunCount = search.minimise(spells.createGoal(maxMinutes, lastStep - search.stepCount));
     // Fewer overruns can mean a longer one.
-    if (overrunCount > 0) search.selection.restoreRoles(savedRoles);
+    if (overrunCount > 0) selection.restoreRoles(savedRoles);
     search.dropLatestLimit();
   }
   search.minimise(spells.createGoal(spells.getLongestMinutes() + allowanceMinutes, 0));

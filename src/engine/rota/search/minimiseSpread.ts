@@ -33,7 +33,7 @@ interface Outcome {
 }
 
 /** Returns how far below and above target the rotating players reach. With equal targets its width is the spread. */
-function getDeviationRange({ targets }: Problem, { minutes }: Selection): DeviationRange {
+export function getDeviationRange({ targets }: Problem, { minutes }: Selection): DeviationRange {
   let lowest = 0;
   let highest = 0;
   for (let player = 0; player < targets.length; player++) {
