@@ -7,8 +7,13 @@ import { createStylesHook, radius, spacing } from '@/theme';
 import { useAction } from './hooks/useAction';
 import { Icon, Text, Touchable } from './ui';
 
-function getProblem({ permissions, hasSchedulingFailed }: AlertState): string | null {
-  if (permissions && permissions.notifications !== 'granted') {
+interface AlertPermissionBannerProps {
+  /** True where the screen's own action shows the notification prompt, so that an unanswered one is no problem. */
+  isPromptPending?: boolean;
+}
+
+function getProblem({ permissions, hasSchedulingFailed }: AlertState, isPromptPending: boolean): string | null {
+  if (permissions?.notifications === 'denied' || (permissions?.notifications === 'undetermined' && !isPromptPending)) {
     return 'Notifications are off, so Evenside can only buzz while it’s open. Tap to turn them on.';
   }
   if (permissions?.exactAlarms === false) {
@@ -18,9 +23,9 @@ function getProblem({ permissions, hasSchedulingFailed }: AlertState): string | 
 }
 
 /** Says why pocket alerts will not work, and opens the setting. Renders nothing when they will. */
-export function AlertPermissionBanner(): ReactElement | null {
+export function AlertPermissionBanner({ isPromptPending = false }: AlertPermissionBannerProps): ReactElement | null {
   const styles = useStyles();
-  const problem = useAppStore(alertStore, getProblem);
+  const problem = useAppStore(alertStore, (state) => getProblem(state, isPromptPending));
   const fixPermissions = useAction(useAppStore(alertStore, (state) => state.fixPermissions));
   if (!problem) return null;
   return (

@@ -75,7 +75,7 @@ export interface MatchState {
   readonly planVersion: number;
   readonly pendingChanges: readonly PlannedChange[];
   readonly heldChange: PlannedChange | null;
-  /** Those since the last other change of lineup or availability, oldest first. Only they can be reverted. */
+  /** Those since the lineup last changed otherwise or a player last dropped out, oldest first. Only they can be reverted. */
   readonly automaticChanges: readonly AutomaticChange[];
   /** True from a deviation until the next re-plan. */
   readonly isOffPlan: boolean;

@@ -80,6 +80,8 @@ export function returnPlayer(state: MatchState, playerId: string, type: ReturnEv
     ...markDeviation(setStatus(state, playerId, 'available')),
     lineup: assignSlot(state.lineup, slotIndex, playerId),
     closedSlots: state.closedSlots.filter((slot) => slot !== closedSlot),
+    // Joining the bench leaves the lineup as it is, so the last change can still be held or skipped.
+    automaticChanges: slotIndex < 0 ? state.automaticChanges : [],
   };
   const position = slotIndex < 0 ? null : getSlotPosition(state.setup, slotIndex);
   return appendEvent(nextState, { type, playerId, position });

@@ -29,7 +29,7 @@ export function AlertSettings(): ReactElement {
 
   return (
     <Section title="Match alerts">
-      {!isUndetermined && <AlertPermissionBanner />}
+      <AlertPermissionBanner isPromptPending />
       <ListCard>
         {SWITCHES.map(({ key, title, subtitle }) => (
           <SwitchRow

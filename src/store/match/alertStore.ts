@@ -23,7 +23,7 @@ export interface AlertState {
   reconcileAlerts(): Promise<void>;
   /** Shows the system prompt if it has never been answered. */
   requestNotifications(): Promise<void>;
-  /** Opens the prompt or setting for the first permission that is missing. */
+  /** Opens the prompt or setting of each permission that is missing. */
   fixPermissions(): Promise<void>;
   /** Resolves to false if notifications are not allowed. */
   sendTestAlert(): Promise<boolean>;
@@ -102,7 +102,7 @@ export const alertStore: StoreDefinition<AlertState> = (store, { services, getSt
     async fixPermissions() {
       const { notifications, exactAlarms } = await readPermissions();
       if (notifications === 'undetermined') await alerts.requestNotificationPermission();
-      else if (notifications === 'denied') await alerts.openNotificationSettings();
+      if (notifications === 'denied') await alerts.openNotificationSettings();
       else if (!exactAlarms) await alerts.requestExactAlarmPermission();
       await store.getState().reconcileAlerts();
     },

@@ -2,7 +2,7 @@ import type { SqlConnection } from '@/database/SqlConnection';
 import { getClockMs, SECOND_MS } from '@/engine/match/matchClock';
 import { buildMatchView, type MatchView } from '@/engine/match/matchView';
 import { getStateAt } from '@/engine/match/replayMatch';
-import type { LiveAction, LiveLogEntry } from '@/types/liveAction';
+import type { LiveAction } from '@/types/liveAction';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 import type { StoreDefinition } from '../core/StoreContext';
 import { loadLiveMatch, type LoadedMatch } from './loadMatch';
@@ -23,9 +23,9 @@ export interface LiveMatchState {
   /** Brings `match` and `clockMs` up to the device time. It writes only if the device clock has moved back. */
   updateClock(): Promise<void>;
   kickOff(fixtureId: string): Promise<void>;
-  /** Resolves to the stored entry; to null for a repeated tap, and at full time, which writes the record. */
-  performAction(action: LiveAction): Promise<LiveLogEntry | null>;
-  replan(): Promise<LiveLogEntry | null>;
+  /** Resolves to the match with the new log entry; to null for a repeated tap, and at full time, which writes the record. */
+  performAction(action: LiveAction): Promise<ShownMatch | null>;
+  replan(): Promise<ShownMatch | null>;
   /** Does nothing unless the entry with `sequence` is the latest, so a double tap undoes one action. */
   undoAction(sequence: number): Promise<void>;
   /** Returns the fixture to its state before kick-off. */
@@ -71,8 +71,8 @@ export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, s
     publishMatch(match);
   }
 
-  /** Runs `write` on the live match, and resolves to the log entry that it added. */
-  function changeMatch(write: MatchWrite): Promise<LiveLogEntry | null> {
+  /** Runs `write` on the live match, and resolves to the match if its log has grown. */
+  function changeMatch(write: MatchWrite): Promise<ShownMatch | null> {
     return enqueueTask(async () => {
       const now = services.clock.getNow();
       const previousTime = lastSeenTime;
@@ -85,7 +85,8 @@ export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, s
         return write(connection, stepMs > 0 ? await shiftTimestamps(connection, match, -stepMs) : match, now);
       });
       lastSeenTime = now;
-      return store.getState().match?.log[entryCount] ?? null;
+      const { match } = store.getState();
+      return match && match.log.length > entryCount ? match : null;
     });
   }
 

@@ -188,6 +188,14 @@ describe('arrivals', () => {
     expect((await driver.loadRecord()).players[LEO].possibleMinutes).toBe(30);
   });
 
+  test('still shows the half-time change after an arrival during the break', async () => {
+    const driver = await startMatch();
+    await driver.advanceClock(25);
+    await driver.endHalf();
+    await driver.performAction({ type: 'lateArrival', playerId: LEO });
+    expect(driver.getMatch().lastChange?.minute).toBe(25);
+  });
+
   test('leaves a ticked player who never came out of the record', async () => {
     const driver = await startMatch();
     await driver.performAction({ type: 'markAbsent', playerId: KAI });

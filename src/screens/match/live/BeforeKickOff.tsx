@@ -50,7 +50,7 @@ export function BeforeKickOff({ loadedMatch }: { loadedMatch: LoadedMatch }): Re
   );
   const footer = (
     <>
-      {hasAlerts && (isUndetermined ? permissionReason : <AlertPermissionBanner />)}
+      {hasAlerts && <AlertPermissionBanner isPromptPending />}
       <Button label="Kick off" icon={Play} isBusy={kickOff.isRunning} onPress={kickOff.run} />
     </>
   );
@@ -61,6 +61,7 @@ export function BeforeKickOff({ loadedMatch }: { loadedMatch: LoadedMatch }): Re
       footer={footer}
     >
       <View style={styles.content}>
+        {hasAlerts && isUndetermined && permissionReason}
         <LivePitch match={match} />
         <Section title="Bench">
           <Bench match={match} />

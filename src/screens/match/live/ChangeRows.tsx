@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge, Icon, Text } from '@/components/ui';
 import type { LineupChange } from '@/engine/rota/changes';
 import type { GetPlayerName } from '@/engine/rota/types';
@@ -10,11 +10,13 @@ import { spacing } from '@/theme';
 
 const MAX_FULL_ROW_COUNT = 3;
 const MAX_DENSE_COUNT = 6;
+/** On a narrower phone two columns would cut most names short. */
+const MIN_DENSE_WIDTH = 360;
 
 interface ChangeRowsProps {
   change: LineupChange;
   getName: GetPlayerName;
-  /** Keeps to three lines of substitutions, by using two columns for a large change. */
+  /** Limits the height: a large change gets two columns, and a very large one is cut short. */
   isLimited?: boolean;
 }
 
@@ -22,9 +24,10 @@ interface PlayerNameProps {
   direction: 'on' | 'off';
   name: string | null;
   isDense: boolean;
+  lineCount: number;
 }
 
-function PlayerName({ direction, name, isDense }: PlayerNameProps): ReactElement {
+function PlayerName({ direction, name, isDense, lineCount }: PlayerNameProps): ReactElement {
   const isOn = direction === 'on';
   return (
     <View style={[styles.name, isDense && styles.denseName]}>
@@ -32,7 +35,7 @@ function PlayerName({ direction, name, isDense }: PlayerNameProps): ReactElement
       <Text
         aria-label={name ? `${name} ${direction}` : undefined}
         variant={isDense ? 'bodyStrong' : 'heading'}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         isCompact
         style={styles.text}
       >
@@ -43,9 +46,11 @@ function PlayerName({ direction, name, isDense }: PlayerNameProps): ReactElement
 }
 
 export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsProps): ReactElement {
-  const isDense = isLimited && change.substitutions.length > MAX_FULL_ROW_COUNT;
+  const hasRoomForColumns = useWindowDimensions().width >= MIN_DENSE_WIDTH;
+  const isDense = isLimited && hasRoomForColumns && change.substitutions.length > MAX_FULL_ROW_COUNT;
   const hasOverflow = isLimited && change.substitutions.length > MAX_DENSE_COUNT;
   const substitutions = hasOverflow ? change.substitutions.slice(0, MAX_DENSE_COUNT - 1) : change.substitutions;
+  const nameLayout = { isDense, lineCount: isLimited ? 1 : 2 };
   const keeperSubstitution = substitutions.find((item) => item.position === 'GK' && item.onPlayerId !== null);
   // Dense rows have no position badge, so a new keeper is named with the moves.
   const notes = [
@@ -56,8 +61,8 @@ export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsPro
     <View style={styles.rows}>
       {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
         <View key={onPlayerId ?? offPlayerId} style={[styles.row, isDense && styles.denseRow]}>
-          <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} isDense={isDense} />
-          <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} isDense={isDense} />
+          <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} {...nameLayout} />
+          <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} {...nameLayout} />
           {!isDense && (
             <View style={styles.badge}>
               <Badge label={position} tone={position} />

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable, type LucideIcon } from '@/components/ui';
+import { canReplan } from '@/engine/match/checkAction';
 import { getHalfEndMs, isLastHalf } from '@/engine/match/matchClock';
 import { getHalfEndName } from '@/engine/match/matchText';
 import { createStylesHook, spacing } from '@/theme';
@@ -54,7 +55,12 @@ export function MatchToolbar({ match, controls }: MatchProps): ReactElement {
       <Tool label="Undo" icon={Undo2} onPress={undoLatest} />
       <Tool label="Late arrival" icon={UserPlus} onPress={() => controls.openSheet({ type: 'arrival' })} />
       <Tool label="Injury/off" icon={Bandage} onPress={() => controls.openSheet({ type: 'injury' })} />
-      <Tool label="Re-plan" icon={RefreshCw} onPress={controls.replan} />
+      <Tool
+        label="Re-plan"
+        icon={RefreshCw}
+        isHighlighted={state.isOffPlan && canReplan(state)}
+        onPress={controls.replan}
+      />
       <Tool
         label={state.phase === 'break' ? 'End match' : getHalfEndName(state)}
         icon={Flag}

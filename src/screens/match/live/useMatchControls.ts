@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showErrorToast, useAction } from '@/components/hooks/useAction';
 import { hideToast, showToast } from '@/components/ui';
+import { isKeeperMissing } from '@/engine/match/lineup';
 import { describeAction } from '@/engine/match/matchText';
 import type { StackRoutes } from '@/navigation/routes';
 import { useAppStore, useServices } from '@/store/core/hooks';
@@ -53,17 +54,20 @@ export function useMatchControls({ fixture, getName }: ShownMatch): MatchControl
     showToast({ tone: 'accent', message: `Undone. ${describeAction(entry.action, getName)}`, bottomOffset });
   });
 
-  function confirmEntry(entry: LiveLogEntry | null): void {
-    if (!entry) return;
+  function confirmAction(match: ShownMatch | null): void {
+    const entry = match?.log.at(-1);
+    if (!match || !entry) return;
     haptics.play('event');
     if (UNCONFIRMED_ACTION_TYPES.includes(entry.action.type)) return hideToast();
     const action = { label: 'Undo', onPress: () => undo.run(entry) };
-    showToast({ message: describeAction(entry.action, getName), action, bottomOffset });
+    // An empty goal opens a sheet, which a toast at the bottom would cover.
+    const position = isKeeperMissing(match.state) ? 'top' : 'bottom';
+    showToast({ message: describeAction(entry.action, getName), action, position, bottomOffset });
   }
 
   const replan = useAction(async () => {
     setSheet(null);
-    confirmEntry(await storeReplan());
+    confirmAction(await storeReplan());
   });
 
   const finishMatch = useAction(async (action: LiveAction) => {
@@ -83,7 +87,7 @@ export function useMatchControls({ fixture, getName }: ShownMatch): MatchControl
     performAction(action) {
       setSheet(null);
       if (action.type === 'endHalf' && action.isMatchOver) finishMatch.run(action);
-      else storeAction(action).then(confirmEntry, showErrorToast);
+      else storeAction(action).then(confirmAction, showErrorToast);
     },
     replan: replan.run,
     undoAction: undo.run,

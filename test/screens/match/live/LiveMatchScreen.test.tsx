@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { LivePitch } from '@/screens/match/live/LivePitch';
+import { buildRota, FIXTURE_ID } from '../../../builders';
+import { buildPlannedMatch } from '../../../builders/plannedMatch';
+import { createFakeServices } from '../../../fakes';
+import { renderApp } from '../../../renderApp';
 import { buildTodaysMatch, kickOff } from './liveScreen';
 
 jest.mock('@/screens/match/live/LivePitch', () => ({
@@ -172,4 +176,21 @@ test('returns to the starting line-up when the match is discarded', async () => 
   await app.pickInSheet(/Discard this match/);
   await app.pressButton('Discard');
   expect(await screen.findByRole('button', { name: 'Kick off' })).toBeOnTheScreen();
+});
+
+test('does not go back to the rota after a kick-off from it', async () => {
+  const { user } = await renderApp(buildPlannedMatch());
+  for (const name of ['View rota', 'Start match', 'Kick off'])
+    await user.press(await screen.findByRole('button', { name }));
+  await screen.findByRole('button', { name: 'Pause' });
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  expect(await screen.findByRole('button', { name: /Return to the live match/ })).toBeOnTheScreen();
+});
+
+test('offers to plan again when the rota goes out of date before kick-off', async () => {
+  const seed = { ...buildTodaysMatch(), rotas: [buildRota({ signature: 'earlier' })] };
+  const services = createFakeServices();
+  services.alerts.tapAlert(FIXTURE_ID);
+  await renderApp(seed, services);
+  expect(await screen.findByRole('heading', { name: 'The rota is out of date' })).toBeOnTheScreen();
 });

@@ -14,10 +14,21 @@ type PlayerProps = MatchProps & { playerId: string };
 
 interface Choice {
   label: string;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
 const EVENT_TYPES = ['goal', 'assist', 'penaltyScored', 'penaltyMissed', 'yellow', 'red', 'save'] as const;
+
+/** An event that is not possible stays in the list, disabled, so that the others keep their places. */
+function listEventChoices({ match, controls, playerId }: PlayerProps): Choice[] {
+  const choices = EVENT_TYPES.map((eventType) => {
+    const action = { type: 'logEvent', eventType, playerId } as const;
+    const isDisabled = getRefusal(match.state, action) !== null;
+    return { label: LOGGED_EVENT_LABELS[eventType], isDisabled, onPress: () => controls.performAction(action) };
+  });
+  return choices.every((choice) => choice.isDisabled) ? [] : choices;
+}
 
 /** Lists what can happen to the player now, the most likely first. */
 function listChoices(props: PlayerProps): Choice[] {
@@ -35,9 +46,7 @@ function listChoices(props: PlayerProps): Choice[] {
     offerAction('End sin bin now', { type: 'sinBinReturn', playerId }),
     offerAction('Has arrived', { type: 'lateArrival', playerId }),
     !isOnPitch && swapChoice,
-    ...EVENT_TYPES.map((eventType) =>
-      offerAction(LOGGED_EVENT_LABELS[eventType], { type: 'logEvent', eventType, playerId }),
-    ),
+    ...listEventChoices(props),
     isOnPitch && { label: 'Sin bin', onPress: () => controls.openSheet({ type: 'sinBin', playerId }) },
     isOnPitch && swapChoice,
     isAvailable && { label: 'Injury/off', onPress: () => startInjury(props, playerId) },
@@ -62,13 +71,12 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
         />
       )}
       <View style={styles.grid}>
-        {choices.map(({ label, onPress }, index) => (
+        {choices.map((choice, index) => (
           <Button
-            key={label}
-            label={label}
+            key={choice.label}
+            {...choice}
             variant={index === 0 ? 'primary' : 'secondary'}
             size="small"
-            onPress={onPress}
             style={styles.choice}
           />
         ))}
