@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
 import { App } from '@/App';
 import { createPreviewServices } from './createPreviewServices';
 import { parsePreviewOptions } from './options';
 import { MAX_PHONE_WIDTH, PhoneFrame } from './PhoneFrame';
+
+// A bottom sheet's text input calls this React Native API on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
