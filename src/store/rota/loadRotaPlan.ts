@@ -1,3 +1,4 @@
+import { keyBy } from 'es-toolkit';
 import { selectFixturePlayers } from '@/database/queries/availability';
 import { selectFixture } from '@/database/queries/fixtures';
 import { selectPlayers } from '@/database/queries/players';
@@ -46,9 +47,14 @@ async function selectNamedPlayers(
   segments: readonly RotaSegment[],
 ): Promise<FixturePlayer[]> {
   const players = await selectPlayers(connection, fixture.teamId);
+  const activePlayersById = keyBy(await selectFixturePlayers(connection, fixture), (player) => player.id);
   return players
     .filter((player) => segments.some((segment) => findAssignment(segment.assignments, player.id)))
-    .map((player) => ({ ...player, present: true, arrivedMinute: null }));
+    .map((player) => ({
+      ...player,
+      present: true,
+      arrivedMinute: activePlayersById[player.id]?.arrivedMinute ?? null,
+    }));
 }
 
 export async function loadRotaPlan(connection: SqlConnection, fixtureId: string): Promise<RotaPlan> {

@@ -1,11 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text } from '@/components/ui';
 import type { RotaSummary } from '@/engine/rota/summary';
 import { describeMinutes } from '@/engine/share/planWording';
 import { formatCount } from '@/utils/labels';
+
+/** On a narrower screen, or with larger text, the icon gives its room to the words. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface SummaryCardProps {
   summary: RotaSummary;
@@ -15,6 +18,7 @@ interface SummaryCardProps {
 
 export function SummaryCard({ summary, keeperText, isEven }: SummaryCardProps): ReactElement {
   const { spread, outfieldSpread, substitutionCount } = summary;
+  const { width, fontScale } = useWindowDimensions();
   const tone = isEven ? 'success' : 'warning';
   const isOutfield = outfieldSpread !== null && outfieldSpread !== spread;
   const leadingSpread = outfieldSpread ?? spread;
@@ -46,7 +50,7 @@ export function SummaryCard({ summary, keeperText, isEven }: SummaryCardProps): 
           {substitutionCount === 0 ? 'No substitutions' : formatCount(substitutionCount, 'substitution')}
         </Text>
       </View>
-      <Icon icon={isEven ? CircleCheck : Scale} size={24} colour={tone} />
+      {width / fontScale >= MIN_WIDTH_FOR_ICON && <Icon icon={isEven ? CircleCheck : Scale} size={24} colour={tone} />}
     </Card>
   );
 }
