@@ -6,12 +6,13 @@ function splitWords(name: string): string[] {
   return name.split(/\s+/).filter(Boolean);
 }
 
-/** Takes whole code points, so that a name starting with an emoji is not cut inside a surrogate pair. */
+/** Skips quotes and emoji. A name without a letter or digit gives its first code point. */
 export function getInitials(name: string, maxCount: number): string {
-  return splitWords(name)
+  const initials = splitWords(name).flatMap((word) => /[\p{L}\d]/u.exec(word)?.[0] ?? []);
+  return (initials.length > 0 ? initials : Array.from(name.trim()).slice(0, 1))
     .slice(0, maxCount)
-    .map((word) => Array.from(word)[0].toUpperCase())
-    .join('');
+    .join('')
+    .toUpperCase();
 }
 
 /** Returns the names that could stand for `player`, shortest first. */

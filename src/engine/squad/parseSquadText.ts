@@ -15,12 +15,24 @@ export interface SquadTextResult {
 /** Byte order marks, zero-width spaces and direction marks, which chat apps and spreadsheets add to copied text. */
 const INVISIBLE_CHARACTERS = /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060]/g;
 
+/** Splits "1. Amara 2. Ben" before each marker. */
+function splitInlineList(line: string): string[] {
+  return /^\s*1[.)]/.test(line) ? line.trim().split(/,?\s+(?=\d+[.)]\s*\p{L})/u) : [line];
+}
+
+/** Text copied from a PDF or an email lines its columns up with spaces. */
+function replaceAlignmentWithTabs(line: string): string {
+  return /[\t,;|]/.test(line) ? line : line.replace(/(\S) {3,}(?=\S)/g, '$1\t');
+}
+
 function parseLines(text: string): ParsedLine[] {
   const lines = text
-    .normalize()
+    .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
     .split(/\r\n|[\r\n\u2028]/)
-    .filter((line) => /[^\s,;|"]/.test(line));
+    .filter((line) => /[^\s,;|":=_-]/.test(line))
+    .flatMap(splitInlineList)
+    .map(replaceAlignmentWithTabs);
   const headerIndex = lines.findIndex(isHeaderLine);
   if (headerIndex < 0) return parseSquadList(lines.map((line) => line.trim()));
   const titleLines = lines.slice(0, headerIndex).map((line) => ({ text: line.trim(), players: [] }));

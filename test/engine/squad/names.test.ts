@@ -24,6 +24,11 @@ test.each([
   expect([...getShortNames(players).values()]).toEqual(expected);
 });
 
-test('initials keep an emoji whole', () => {
-  expect(getInitials('🦁 lions', 2)).toBe('🦁L');
+test.each([
+  ['amara okafor', 'AO'],
+  ['Jack "JJ" O’Neill', 'JJ'],
+  ['🦁 lions', 'L'],
+  ['🦁🦁', '🦁'],
+])('the initials of %s are %s', (name, expected) => {
+  expect(getInitials(name, 2)).toBe(expected);
 });

@@ -57,12 +57,20 @@ test('a removed row is not saved', async () => {
   expect(screen.queryByRole('button', { name: 'Finn' })).toBeNull();
 });
 
-test('a line that was not read can be added by hand', async () => {
+test('a line that was not read can be added as a player', async () => {
   const { pressButton } = await pasteSquad('Finn\nH4na');
 
   await pressButton('Add as a player: H4na');
 
   expect(screen.getByLabelText('Name of player 2')).toHaveDisplayValue('H4na');
+});
+
+test('a line that is added as a player leaves its phone number out', async () => {
+  const { pressButton } = await pasteSquad('Finn\nSunday Oliseh 07700 900123');
+
+  await pressButton('Add as a player: Sunday Oliseh 07700 900123');
+
+  expect(screen.getByLabelText('Name of player 2')).toHaveDisplayValue('Sunday Oliseh');
 });
 
 test('refuses more than 20,000 characters and keeps the text', async () => {

@@ -5,6 +5,7 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
 import { Button, IconButton, ListCard, ListRow, Notice, Section } from '@/components/ui';
+import { parsePlayerText } from '@/engine/squad/parsePlayerText';
 import type { SquadTextResult } from '@/engine/squad/parseSquadText';
 import type { Player, PlayerDetails } from '@/types/player';
 import { formatCount } from '@/utils/labels';
@@ -35,7 +36,7 @@ export function SquadPreview({ result, teammates, onSave, onEditText }: SquadPre
   }, [form]);
 
   function addUnreadLine(lineIndex: number): void {
-    append(getPreviewRow({ name: unreadLines[lineIndex], positions: [] }));
+    append(getPreviewRow(parsePlayerText(unreadLines[lineIndex])));
     setUnreadLines(unreadLines.filter((_, index) => index !== lineIndex));
   }
 
