@@ -1,3 +1,4 @@
+import { attempt, isPlainObject } from 'es-toolkit';
 import { preferencesSchema, type Preferences } from '@/types/preferences';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 import type { StoreDefinition } from './core/StoreContext';
@@ -8,6 +9,13 @@ export interface PreferencesState {
   preferences: Preferences;
   loadPreferences(): Promise<void>;
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
+  /** Never rejects: on a full disk the choice lasts until the app closes, so every team stays reachable. */
+  setActiveTeam(activeTeamId: string): Promise<void>;
+}
+
+function parsePreferences(storedText: string | null): Preferences {
+  const [, json] = attempt((): unknown => JSON.parse(storedText ?? '{}'));
+  return preferencesSchema.parse(isPlainObject(json) ? json : {});
 }
 
 export const preferencesStore: StoreDefinition<PreferencesState> = (store, { services }) => {
@@ -25,9 +33,16 @@ export const preferencesStore: StoreDefinition<PreferencesState> = (store, { ser
 
     async loadPreferences() {
       const storedText = await services.keyValueStorage.getItem(STORAGE_KEY);
-      store.setState({ preferences: preferencesSchema.parse(JSON.parse(storedText ?? '{}')) });
+      store.setState({ preferences: parsePreferences(storedText) });
     },
 
     updatePreferences: (changes) => enqueueTask(() => writePreferences(changes)),
+
+    setActiveTeam: (activeTeamId) =>
+      enqueueTask(() =>
+        writePreferences({ activeTeamId }).catch(() =>
+          store.setState(({ preferences }) => ({ preferences: { ...preferences, activeTeamId } })),
+        ),
+      ),
   };
 };

@@ -5,6 +5,7 @@ import type { Season, Team, TeamDetails } from '@/types/team';
 import { formatIsoDate } from '@/utils/dates';
 import { createId } from './core/createId';
 import type { StoreDefinition } from './core/StoreContext';
+import { deletePhotos } from './deletePhotos';
 import { ensureSeason } from './ensureSeason';
 import { preferencesStore } from './preferencesStore';
 
@@ -59,8 +60,11 @@ export const teamStore: StoreDefinition<TeamState> = (store, { database, service
       return teamPlayers;
     });
     await store.getState().loadTeams();
-    await Promise.all(players.map(({ photoPath }) => photoPath && services.photos.deletePhoto(photoPath)));
+    await deletePhotos(
+      services.photos,
+      players.map(({ photoPath }) => photoPath),
+    );
   },
 
-  switchTeam: (teamId) => getStore(preferencesStore).getState().updatePreferences({ activeTeamId: teamId }),
+  switchTeam: (teamId) => getStore(preferencesStore).getState().setActiveTeam(teamId),
 });

@@ -1,4 +1,6 @@
 import { selectPlannedSegments } from '@/database/queries/rotaSegments';
+import { getRotaSignature } from '@/engine/fixtures/getRotaSignature';
+import { loadRotaPlan } from '@/store/rota/loadRotaPlan';
 import { squadStore } from '@/store/squad/squadStore';
 import { NEW_PLAYER_DETAILS } from '@/types/player';
 import {
@@ -56,6 +58,35 @@ test('deleting a player deletes their photo', async () => {
   await squad.removePlayer('player-1');
 
   expect(services.photos.base64ByPath.size).toBe(0);
+});
+
+test('a photo file that cannot be deleted does not fail the save that replaced it', async () => {
+  const { squad, services } = await openSquad({ players: [buildPlayer({ photoPath: 'photos/old.jpg' })] });
+  services.photos.deletePhoto = () => Promise.reject(new Error('EBUSY'));
+
+  await squad.updatePlayer('player-1', { ...NEW_PLAYER_DETAILS, name: 'Amara', photoPath: 'photos/new.jpg' });
+
+  expect(await squad.getPlayer('player-1')).toMatchObject({ photoPath: 'photos/new.jpg' });
+});
+
+test.each([
+  ['deleted', []],
+  ['archived', [buildPlayerMatch({ fixtureId: 'played' })]],
+])('a rota that names a player is out of date once they are %s', async (_removal, playerMatches) => {
+  const players = buildSquad(2);
+  const fixture = buildFixture({ status: 'planned' });
+  const fixturePlayers = players.map((player) => ({ ...player, present: true, arrivedMinute: null }));
+  const { squad, database } = await openSquad({
+    players,
+    playerMatches,
+    fixtures: [fixture, buildPlayedFixture({ id: 'played' })],
+    rotas: [buildRota({ signature: getRotaSignature(fixture, fixturePlayers) })],
+  });
+
+  await squad.removePlayer('player-1');
+
+  const plan = await database.read((connection) => loadRotaPlan(connection, FIXTURE_ID));
+  expect(plan.status).toBe('outOfDate');
 });
 
 test('refuses to remove a player during their team’s live match', async () => {

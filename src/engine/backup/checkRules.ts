@@ -21,6 +21,8 @@ function createLimitCheck<Row>(getKey: (row: Row) => string | null, limit: numbe
 
 function checkSeasons(tables: BackupTables): void {
   checkTable(tables, 'seasons', ({ startDate, endDate }) => (endDate < startDate ? 'ends before it starts' : null));
+  const teamIdsWithSeason = new Set(tables.seasons.map(({ teamId }) => teamId));
+  checkTable(tables, 'teams', ({ id }) => (teamIdsWithSeason.has(id) ? null : 'has no season'));
   const seasons = sortBy(tables.seasons, ['teamId', 'startDate']);
   seasons.slice(1).forEach((season, index) => {
     const previousSeason = seasons[index];

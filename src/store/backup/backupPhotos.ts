@@ -1,6 +1,7 @@
 import type { PhotoStorage } from '@/services/types';
 import { backupPhotoSchema, type BackupPhoto } from '@/types/backup';
 import type { Player } from '@/types/player';
+import { deletePhotos } from '../deletePhotos';
 
 /** Leaves out a photo whose file is missing or is not a JPEG, so that it stops neither the export nor the import. */
 export async function readPhotos(storage: PhotoStorage, players: readonly Player[]): Promise<BackupPhoto[]> {
@@ -11,11 +12,6 @@ export async function readPhotos(storage: PhotoStorage, players: readonly Player
     if (photo.success) photos.push(photo.data);
   }
   return photos;
-}
-
-/** Never rejects: a file that stays behind is unreferenced, and must not change the outcome of a restore. */
-export async function deletePhotos(storage: PhotoStorage, photoPaths: Iterable<string>): Promise<void> {
-  await Promise.allSettled([...photoPaths].map((photoPath) => storage.deletePhoto(photoPath)));
 }
 
 /** Stores `photos` under new names and passes the paths to `commit`. If either step fails, the new files are deleted. */

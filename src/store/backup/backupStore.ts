@@ -4,11 +4,12 @@ import { checkImportSize, getBackupFileName, parseBackup, serializeBackup } from
 import type { Backup, BackupTables } from '@/types/backup';
 import { formatIsoDate } from '@/utils/dates';
 import type { StoreContext, StoreDefinition } from '../core/StoreContext';
+import { deletePhotos } from '../deletePhotos';
 import { alertStore } from '../match/alertStore';
 import { matchStore } from '../match/matchStore';
 import { preferencesStore } from '../preferencesStore';
 import { teamStore } from '../teamStore';
-import { commitWithPhotos, deletePhotos, readPhotos } from './backupPhotos';
+import { commitWithPhotos, readPhotos } from './backupPhotos';
 
 export interface BackupState {
   /** Writes every team and photo to one file and opens the share sheet. */

@@ -6,6 +6,7 @@ import { UserError } from '@/types/errors';
 import type { Player, PlayerDetails } from '@/types/player';
 import { createId } from '../core/createId';
 import type { StoreDefinition } from '../core/StoreContext';
+import { deletePhotos } from '../deletePhotos';
 
 export type PlayerRemoval = 'delete' | 'archive';
 
@@ -62,9 +63,7 @@ export const squadStore: StoreDefinition<SquadState> = (store, { database, servi
       await upsertPlayers(connection, [{ ...player, ...details }]);
       return player;
     });
-    if (previousPlayer.photoPath && previousPlayer.photoPath !== details.photoPath) {
-      await services.photos.deletePhoto(previousPlayer.photoPath);
-    }
+    if (previousPlayer.photoPath !== details.photoPath) await deletePhotos(services.photos, [previousPlayer.photoPath]);
   },
 
   getPlayerRemoval: (playerId) =>
@@ -80,7 +79,7 @@ export const squadStore: StoreDefinition<SquadState> = (store, { database, servi
       await deletePlayer(connection, playerId);
       return player.photoPath;
     });
-    if (unusedPhotoPath) await services.photos.deletePhoto(unusedPhotoPath);
+    await deletePhotos(services.photos, [unusedPhotoPath]);
   },
 
   restorePlayer: (playerId) =>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { PhotoPickResult, PhotoSource } from '@/services/types';
 import { useServices } from '../core/hooks';
+import { deletePhotos } from '../deletePhotos';
 
 export interface DraftPhotos {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
@@ -13,10 +14,7 @@ export function useDraftPhotos(): DraftPhotos {
   const { photos } = useServices();
   const [draftPaths] = useState(() => new Set<string | null>());
 
-  useEffect(
-    () => () => draftPaths.forEach((photoPath) => photoPath && void photos.deletePhoto(photoPath)),
-    [draftPaths, photos],
-  );
+  useEffect(() => () => void deletePhotos(photos, draftPaths), [draftPaths, photos]);
 
   return {
     async pickPhoto(source) {

@@ -135,6 +135,7 @@ const RULE_FAULTS: [string, Edit][] = [
   ['player 2 has the same shirt number as a teammate', setFields('players', { number: 1 }, 1)],
   ['fixture 2 is live at the same time as another match', setFields('fixtures', { status: 'live' })],
   ['line-up 2 starts at the same minute as another', setFields('rotaSegments', { startMinute: 0 }, 1)],
+  ['team 2 has no season', ({ seasons }) => seasons.pop()],
   ['season 1 ends before it starts', setFields('seasons', { endDate: '2026-07-31' })],
   [
     'the seasons “2026/27” and “Summer” overlap',

@@ -24,8 +24,8 @@ import {
   type TestStores,
 } from '../../builders';
 
-// Three 3v3 matches of 2 x 20 minutes go through the live and record stores. Every expected figure is worked out by
-// hand from this table of minutes played / possible, in which * marks a start and (n) the minutes in goal:
+// Three 3v3 matches of 2 x 20 minutes go through the live and record stores. Every expected figure is independently
+// calculated from this table of minutes played / possible, in which * marks a start and (n) the minutes in goal:
 //
 //             League 2–0     Cup 1–1        Friendly 1–1   Season
 //   Amara     30/40* (20)    40/40* (40)    24/40*          94/120
@@ -177,7 +177,7 @@ async function loadStats(competition: Competition | null) {
   return stores.getState(statsStore).statsByTeamId[TEAM_ID];
 }
 
-test('the team totals agree with the worked season', async () => {
+test('the team totals agree with the independently calculated season', async () => {
   expect((await loadStats(null))?.teamTotals).toEqual({
     played: 3,
     won: 1,
@@ -189,7 +189,7 @@ test('the team totals agree with the worked season', async () => {
   });
 });
 
-test('the player table agrees with the worked season', async () => {
+test('the player table agrees with the independently calculated season', async () => {
   const expectedFigures = [
     { appearances: 3, starts: 3, minutes: 94, cleanSheets: 1, saves: 1 },
     { appearances: 3, starts: 3, minutes: 100, cleanSheets: 1, assists: 1, penaltiesMissed: 1 },
@@ -203,11 +203,11 @@ test('the player table agrees with the worked season', async () => {
   );
 });
 
-test('one competition’s minutes agree with the worked season', async () => {
+test('one competition’s minutes agree with the independently calculated season', async () => {
   expect((await loadStats('cup'))?.playerStats.map((row) => row.minutes)).toEqual([40, 30, 30, 20]);
 });
 
-test('the ledger agrees with the worked season', async () => {
+test('the ledger agrees with the independently calculated season', async () => {
   await stores.getState(fairnessStore).loadFairness(buildSeason());
 
   // Without Esme, the median lies midway between Chloe and Amara. Chloe is exactly 10 points below it.
