@@ -1,6 +1,5 @@
-import path from 'node:path';
 import { expect, test } from '@playwright/test';
-import { PROJECT_DIRECTORY } from './support/config';
+import { choosePhoto } from './support/photo';
 import { advanceClock, openPreview, reloadPreview } from './support/preview';
 
 test('a pending alert survives a reload and shows when it is due', async ({ page }) => {
@@ -20,9 +19,7 @@ test('a chosen photo survives a reload', async ({ page }) => {
   await page.getByRole('tab', { name: 'Squad' }).click();
   await page.getByRole('button', { name: 'Add player' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Aaron');
-  page.once('filechooser', (chooser) => chooser.setFiles(path.join(PROJECT_DIRECTORY, 'assets/images/icon.png')));
-  await page.getByRole('button', { name: 'Choose a photo' }).click();
-  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await choosePhoto(page);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: /Aaron/ }).waitFor();
 

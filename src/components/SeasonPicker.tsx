@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { formatSeasonDates } from '@/engine/seasons/seasons';
 import { useTeamSeasons } from '@/store/useActiveTeam';
 import type { Season } from '@/types/team';
-import { formatStoredDate } from '@/utils/dates';
 import { Button, Chip, ListCard, RadioRow, Sheet } from './ui';
 
 export interface SeasonChoice {
@@ -17,10 +17,6 @@ export function useSeasonChoice(teamId: string, initialSeasonId?: string): Seaso
   const { seasons, currentSeason } = useTeamSeasons(teamId);
   const [seasonId, chooseSeason] = useState(initialSeasonId);
   return { seasons, season: seasons.find(({ id }) => id === seasonId) ?? currentSeason, chooseSeason };
-}
-
-function formatDateRange({ startDate, endDate }: Season): string {
-  return [startDate, endDate].map((date) => formatStoredDate(date, 'D MMM YYYY')).join(' – ');
 }
 
 export function SeasonPicker({ seasons, season, chooseSeason }: SeasonChoice): ReactElement | null {
@@ -54,7 +50,7 @@ export function SeasonPicker({ seasons, season, chooseSeason }: SeasonChoice): R
               <RadioRow
                 key={option.id}
                 title={option.name}
-                subtitle={formatDateRange(option)}
+                subtitle={formatSeasonDates(option)}
                 isSelected={option.id === season.id}
                 onSelect={() => selectSeason(option.id)}
               />

@@ -60,6 +60,16 @@ function listTabScenes(tab: 'Stats' | 'Fairness'): Scene[] {
         await pressButton(page, /^Share the/);
       },
     },
+    {
+      name: `${area}-share-sheet-error`,
+      query: OVERFULL,
+      async steps(page) {
+        await openTab(page, tab);
+        await pressButton(page, /^Share the/);
+        await setFailure(page, 'write');
+        await pressButton(page, /^Share (PDF|spreadsheet)/);
+      },
+    },
   ];
 }
 
@@ -91,6 +101,24 @@ export const scenes: Scene[] = [
   ...listTabScenes('Fairness'),
   ...listPlayerScenes('typical', SEASON, /^Kai,/),
   ...listPlayerScenes('overfull', OVERFULL, /^Bartholomew/),
+  {
+    name: 'fairness-player-error',
+    query: SEASON,
+    async steps(page) {
+      await openTab(page, 'Fairness');
+      await setFailure(page, 'read');
+      await pressButton(page, /^Kai,/);
+    },
+  },
+  {
+    name: 'profile-error',
+    query: SEASON,
+    async steps(page) {
+      await openTab(page, 'Stats');
+      await setFailure(page, 'read');
+      await page.getByRole('button', { name: /^Amara,/ }).click({ position: { x: 20, y: 20 } });
+    },
+  },
   {
     name: 'stats-season-sheet',
     query: SEASON,

@@ -31,7 +31,7 @@ export function PlayerFairnessSummary({ entry, medianShare, season }: PlayerFair
     <Card variant="raised">
       <StatusHeadline {...describeEntry(entry, useIsSeasonOver(season))} />
       <FigureTileRow>
-        <FigureTile label="Share" value={formatShare(entry.share)} colour={entry.isFlagged ? 'warning' : 'accent'} />
+        <FigureTile label="Share" value={formatShare(entry.share)} colour={entry.isFlagged ? 'warning' : 'text'} />
         <FigureTile label="Team median" value={formatShare(medianShare)} />
       </FigureTileRow>
       <FigureTileRow>

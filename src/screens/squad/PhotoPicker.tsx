@@ -3,7 +3,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAction } from '@/components/hooks/useAction';
 import { PlayerAvatar } from '@/components/PlayerAvatar';
 import { Button, Icon, IconButton, Notice } from '@/components/ui';
@@ -19,10 +19,13 @@ interface PhotoPickerProps {
 }
 
 const AVATAR_SIZE = 72;
+/** In a narrower window the buttons fit beside the avatar only without their icons. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 const SOURCE_LABELS: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
 
 export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerProps): ReactElement {
   const styles = useStyles();
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const pickPhoto = useAction(async (source: PhotoSource) => setDeniedSource((await onPick(source)) ? null : source));
   return (
@@ -39,7 +42,7 @@ export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerPr
           <Button
             label="Camera"
             accessibilityLabel="Take a photo"
-            icon={Camera}
+            icon={hasIcons ? Camera : undefined}
             variant="secondary"
             size="small"
             onPress={() => pickPhoto.run('camera')}
@@ -47,7 +50,7 @@ export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerPr
           <Button
             label="Photos"
             accessibilityLabel="Choose a photo"
-            icon={ImageIcon}
+            icon={hasIcons ? ImageIcon : undefined}
             variant="secondary"
             size="small"
             onPress={() => pickPhoto.run('library')}

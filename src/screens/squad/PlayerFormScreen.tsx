@@ -61,7 +61,7 @@ function PlayerEditor({ navigation, player, onSave }: PlayerEditorProps): ReactE
   const footer = (
     <>
       {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
-      <Button label="Save" isBusy={submit.isRunning} onPress={submit.run} />
+      <Button label="Save" isBusy={submit.isRunning} isDisabled={submitAndAddAnother.isRunning} onPress={submit.run} />
     </>
   );
   return (
@@ -72,6 +72,7 @@ function PlayerEditor({ navigation, player, onSave }: PlayerEditorProps): ReactE
           label="Save and add another"
           variant="secondary"
           isBusy={submitAndAddAnother.isRunning}
+          isDisabled={submit.isRunning}
           onPress={submitAndAddAnother.run}
         />
       )}

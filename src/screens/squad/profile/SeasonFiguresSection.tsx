@@ -27,6 +27,6 @@ export function SeasonFiguresSection({ figures }: { figures: PlayerFigures }): R
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 12 },
-  cell: { flexBasis: '30%', flexGrow: 1, paddingBottom: spacing.xxs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingTop: 12 },
+  cell: { flexBasis: '28%', flexGrow: 1, paddingBottom: spacing.xxs },
 });
