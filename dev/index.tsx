@@ -4,6 +4,7 @@ import { App } from '@/App';
 import { createPreviewServices } from './createPreviewServices';
 import { parsePreviewOptions } from './options';
 import { MAX_PHONE_WIDTH, PhoneFrame } from './PhoneFrame';
+import { emulateGridTouches } from './standIns/gridTouches';
 
 // A bottom sheet's text input calls this React Native API on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -11,6 +12,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeEle
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PhoneFrame);
 } else {
+  emulateGridTouches();
   const services = createPreviewServices(parsePreviewOptions(window.location.search));
   registerRootComponent(() => <App services={services} />);
 }

@@ -67,8 +67,8 @@ export const GridColumn = memo(function GridColumn(props: GridColumnProps): Reac
           {props.heading}
         </Text>
       </ColumnHeading>
-      <GestureDetector gesture={gesture} touchAction="manipulation">
-        <View collapsable={false}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} testID="rota-column">
           {players.map(({ id }, rowIndex) => (
             <GridCell
               key={id}

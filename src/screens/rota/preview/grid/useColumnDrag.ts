@@ -48,7 +48,8 @@ export function useColumnDrag({ rowCount, isEnabled, canDragRow, onDrop }: Colum
 
   const gesture = usePanGesture({
     enabled: isEnabled,
-    runOnJS: true,
+    // The callbacks use React state and a ref, which must not be copied to the UI runtime as a worklet's closure.
+    disableReanimated: true,
     activateAfterLongPress: HOLD_DURATION_MS,
     onActivate: ({ y }) => {
       const rowIndex = getRowIndex(y);
