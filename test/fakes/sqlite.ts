@@ -7,6 +7,8 @@ export interface FakeSqlite {
   /** Makes every later INSERT, UPDATE and DELETE of a row fail with SQLITE_FULL; with `tableName`, only in that table. */
   fillDisk(tableName?: string): void;
   freeDisk(): void;
+  /** Makes every later write stay pending. */
+  suspendWrites(): void;
   /** Returns the number of driver calls so far. */
   getQueryCount(): number;
   countRows(tableName: string): number;
@@ -17,6 +19,7 @@ export interface FakeSqlite {
 export function createFakeSqlite(path = ':memory:'): FakeSqlite {
   const handle = new DatabaseSync(path);
   let queryCount = 0;
+  let areWritesSuspended = false;
 
   function prepareStatement(sql: string) {
     queryCount++;
@@ -29,6 +32,7 @@ export function createFakeSqlite(path = ':memory:'): FakeSqlite {
       handle.exec(sql);
     },
     async run(sql, parameters) {
+      if (areWritesSuspended) await new Promise(() => {});
       prepareStatement(sql).run(...parameters);
     },
     async selectRows(sql, parameters) {
@@ -47,6 +51,9 @@ export function createFakeSqlite(path = ':memory:'): FakeSqlite {
     },
     fillDisk: (tableName) => fillDisk(handle, tableName ? [tableName] : listNames(handle, 'main', 'table')),
     freeDisk: () => freeDisk(handle),
+    suspendWrites() {
+      areWritesSuspended = true;
+    },
     getQueryCount: () => queryCount,
     countRows: (tableName) => Number(handle.prepare(`SELECT count(*) AS rowCount FROM ${tableName}`).get()?.rowCount),
     listTableNames: () => listNames(handle, 'main', 'table'),

@@ -73,6 +73,15 @@ test('a line that is added as a player leaves its phone number out', async () =>
   expect(screen.getByLabelText('Name of player 2')).toHaveDisplayValue('Sunday Oliseh');
 });
 
+test('Back returns from the rows to the text', async () => {
+  const { pressButton } = await pasteSquad('Finn');
+  await screen.findByLabelText('Name of player 1');
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Players')).toHaveDisplayValue('Finn');
+});
+
 test('refuses more than 20,000 characters and keeps the text', async () => {
   const text = 'Finn\n'.repeat(4001);
 

@@ -43,6 +43,15 @@ test('"Save and add another" saves and empties the form', async () => {
   expect(services.sqlite.countRows('players')).toBe(1);
 });
 
+test('a save in progress disables the other save button', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+  services.sqlite.suspendWrites();
+
+  await pressButton('Save and add another');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('refuses a 61st player', async () => {
   const { pressButton } = await fillNewPlayer('Hana', buildSquad(60));
 

@@ -17,15 +17,15 @@ import type { Player, PlayerDetails } from '@/types/player';
 import { formatCount } from '@/utils/labels';
 import { SquadPreview } from './SquadPreview';
 
-export function PasteSquadScreen({ navigation, route }: StackScreenProps<'PasteSquad'>): ReactElement {
+export function PasteSquadScreen({ route }: StackScreenProps<'PasteSquad'>): ReactElement {
   const { teamId } = route.params;
   const addPlayers = useAppStore(squadStore, (state) => state.addPlayers);
   const { players = [] } = useSquad(teamId);
   const requestConfirmation = useRequestConfirmation();
   const form = useForm({ defaultValues: { text: '' } });
   const { errors, isDirty } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
   const [preview, setPreview] = useState<{ result: SquadTextResult; teammates: Player[] } | null>(null);
+  useDiscardGuard(isDirty && !preview);
 
   const submit = useFormSubmit(form, async ({ text }) => {
     const result = readSquadText(text);
@@ -49,8 +49,6 @@ export function PasteSquadScreen({ navigation, route }: StackScreenProps<'PasteS
 
   async function savePlayers(detailsList: PlayerDetails[]): Promise<void> {
     await addPlayers(teamId, detailsList);
-    allowLeaving();
-    navigation.goBack();
     showToast({ message: `${formatCount(detailsList.length, 'player')} added` });
   }
 

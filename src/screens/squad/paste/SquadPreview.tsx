@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
@@ -27,7 +28,16 @@ export function SquadPreview({ result, teammates, onSave, onEditText }: SquadPre
   const { errors, isDirty } = form.formState;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
   const [unreadLines, setUnreadLines] = useState(result.unreadLines);
-  const submit = useFormSubmit(form, ({ rows }) => onSave(rows));
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+  const submit = useFormSubmit(form, async ({ rows }) => {
+    await onSave(rows);
+    isSavedRef.current = true;
+    navigation.goBack();
+  });
+
+  // This is the second step of one route, so Back returns to the text.
+  usePreventRemove(true, ({ data }) => (isSavedRef.current ? navigation.dispatch(data.action) : onEditText(isDirty)));
 
   // An edit to one row can cause or clear a clash in another, so every change validates them all.
   useEffect(() => {
