@@ -66,6 +66,13 @@ function chooseStandIn({ input, queue }: KeeperContext, segment: Segment): numbe
   return standIn.index;
 }
 
+/** A player marked not in goal, whom the coach did not put there, only keeps goal while nobody else can. */
+function canStayInGoal({ input, currentKeeper }: KeeperContext, segment: Segment, keeper: number): boolean {
+  if (keeper === NO_KEEPER || !segment.isAvailable[keeper]) return false;
+  if (keeper === currentKeeper || !input.players[keeper].notInGoal) return true;
+  return input.players.every((player, index) => player.notInGoal || !segment.isAvailable[index]);
+}
+
 /** True when `player` left the goal although available ever since, which only the coach's own swap does. */
 function wasReplacedByCoach(input: RotaInput, player: RotaPlayer): boolean {
   const { replan } = input;
@@ -85,7 +92,7 @@ function planNamedKeepers(context: KeeperContext): Keepers {
     if (segment.slots.length === 0) return NO_KEEPER;
     const namedId = getNamedKeeperId(segment.startMinute);
     const named = input.players.findIndex((player) => player.id === namedId);
-    const canStay = keeper !== NO_KEEPER && segment.isAvailable[keeper];
+    const canStay = canStayInGoal(context, segment, keeper);
     const isNamedDue =
       named !== NO_KEEPER &&
       segment.isAvailable[named] &&
@@ -120,7 +127,7 @@ function planTurns(context: KeeperContext): Keepers {
     if (segment.slots.length === 0) return NO_KEEPER;
     waiting = waiting.filter((index) => segments.slice(segmentIndex).some((later) => later.isAvailable[index]));
     const next = waiting.find((index) => segment.isAvailable[index]);
-    const canStay = keeper !== NO_KEEPER && segment.isAvailable[keeper];
+    const canStay = canStayInGoal(context, segment, keeper);
     const isTurnOver = !segment.isContinuation && turnLength * waiting.length >= remainingLength;
     if (!canStay || (isTurnOver && next !== undefined)) {
       keeper = next ?? chooseStandIn(context, segment);
