@@ -93,9 +93,9 @@ test('still flags an occasional whole-game keeper who is left on the bench in ot
   expect(getFirstEntry([keeper, {}, {}], 'none')).toMatchObject({ deficitMinutes: 30, isFlagged: true });
 });
 
-test('never flags a player who played every possible minute', () => {
+test('never flags a player who played every possible minute', async () => {
   const minutes = fc.integer({ min: 1, max: 100 });
-  fc.assert(
+  await fc.assert(
     fc.property(
       minutes,
       fc.array(minutes, { maxLength: 12 }),

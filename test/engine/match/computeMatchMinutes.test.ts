@@ -53,7 +53,7 @@ test('ignores a later substitution of a player who was sent off', () => {
   expect(minutes.substitute).toMatchObject({ minutesPlayed: 0, possibleMinutes: 10 });
 });
 
-test('keeps position minutes within played minutes, and those within possible minutes, for any timeline', () => {
+test('keeps position minutes within played minutes, and those within possible minutes, for any timeline', async () => {
   const playerId = fc.constantFrom(...PLAYER_IDS, 'stranger', null);
   const event = fc.record({
     type: fc.constantFrom(...MATCH_EVENT_TYPES),
@@ -62,7 +62,7 @@ test('keeps position minutes within played minutes, and those within possible mi
     replacedPlayerId: playerId,
     position: fc.constantFrom(...POSITIONS, null),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(event), fc.array(fc.nat(25), { maxLength: 4 }), (events, playedHalfMinutes) => {
       for (const row of Object.values(computeMinutes(events, { playedHalfMinutes }))) {
         const positionMinutes = row.keeperMinutes + row.defenceMinutes + row.midfieldMinutes + row.forwardMinutes;

@@ -150,13 +150,13 @@ test('refuses text over 20,000 characters', () => {
   expect(() => readSquadText('Amara\n'.repeat(4000))).toThrow('20,000 characters');
 });
 
-test('returns only named players for any text', () => {
+test('returns only named players for any text', async () => {
   const textArbitrary = fc.oneof(
     fc.string({ unit: 'grapheme' }),
     fc.string({ unit: fc.constantFrom(...'Name GK7,;\t\n":(-#') }),
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(textArbitrary, (text) => parseSquadText(text).every(({ name }) => /\p{L}/u.test(name))),
     { seed: 1, numRuns: 500 },
   );

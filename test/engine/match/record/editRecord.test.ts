@@ -89,7 +89,7 @@ test('the timeline gives no running score once a goal has an unknown minute', ()
   expect(listTimelineEntries(events).map((entry) => entry.scoreText)).toEqual([null, null, null]);
 });
 
-test('any sequence of valid event edits keeps score, assists and minutes in agreement with the timeline', () => {
+test('any sequence of valid event edits keeps score, assists and minutes in agreement with the timeline', async () => {
   const playerIdArbitrary = fc.option(fc.constantFrom(AMARA, BEN, DEV, ESME, FINN));
   const editArbitrary = fc.record({
     action: fc.constantFrom('add', 'replace', 'delete'),
@@ -120,5 +120,5 @@ test('any sequence of valid event edits keeps score, assists and minutes in agre
     );
     expect(playerMatches).toMatchObject(getTimelineMinutes(record));
   });
-  fc.assert(property, { seed: 4, numRuns: 150 });
+  await fc.assert(property, { seed: 4, numRuns: 150 });
 });

@@ -127,7 +127,7 @@ test('lowering the score removes a goal without a scorer first', () => {
   expect(removeGoal(addGoal(namedGoal, 'ours', CONTEXT), 'ours')).toEqual(namedGoal);
 });
 
-test('equal shares fill every slot that the players can, and differ by at most a minute', () => {
+test('equal shares fill every slot that the players can, and differ by at most a minute', async () => {
   const matchArbitrary = fc.record({
     format: fc.integer({ min: 3, max: 11 }),
     halfLength: fc.integer({ min: 1, max: 45 }),
@@ -140,5 +140,5 @@ test('equal shares fill every slot that the players can, and differ by at most a
     );
     expect(Math.max(...outfieldMinutes) - Math.min(...outfieldMinutes)).toBeLessThanOrEqual(1);
   });
-  fc.assert(property, { seed: 4 });
+  await fc.assert(property, { seed: 4 });
 });
