@@ -18,31 +18,31 @@ interface PhotoPickerProps {
   onRemove(): void;
 }
 
-const AVATAR_SIZE = 72;
-/** In a narrower window the buttons fit beside the avatar only without their icons. */
-const MIN_ICON_WINDOW_WIDTH = 360;
+/** In a narrower window the buttons fit on one line only without their icons and beside a smaller avatar. */
+const WIDE_WINDOW_WIDTH = 390;
 const SOURCE_LABELS: Record<PhotoSource, string> = { camera: 'the camera', library: 'your photos' };
 
 export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerProps): ReactElement {
   const styles = useStyles();
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
+  const avatarSize = isWide ? 72 : 52;
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const pickPhoto = useAction(async (source: PhotoSource) => setDeniedSource((await onPick(source)) ? null : source));
   return (
     <>
       <View style={styles.row}>
         {photoPath === null && name.trim() === '' ? (
-          <View style={styles.placeholder}>
+          <View style={[styles.placeholder, { width: avatarSize, height: avatarSize }]}>
             <Icon icon={UserRound} size={32} colour="textSecondary" />
           </View>
         ) : (
-          <PlayerAvatar player={{ name, number: null, photoPath }} size={AVATAR_SIZE} />
+          <PlayerAvatar player={{ name, number: null, photoPath }} size={avatarSize} />
         )}
         <View style={styles.buttons}>
           <Button
             label="Camera"
             accessibilityLabel="Take a photo"
-            icon={hasIcons ? Camera : undefined}
+            icon={isWide ? Camera : undefined}
             variant="secondary"
             size="small"
             onPress={() => pickPhoto.run('camera')}
@@ -50,7 +50,7 @@ export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerPr
           <Button
             label="Photos"
             accessibilityLabel="Choose a photo"
-            icon={hasIcons ? ImageIcon : undefined}
+            icon={isWide ? ImageIcon : undefined}
             variant="secondary"
             size="small"
             onPress={() => pickPhoto.run('library')}
@@ -71,8 +71,6 @@ export function PhotoPicker({ name, photoPath, onPick, onRemove }: PhotoPickerPr
 const useStyles = createStylesHook(({ colours }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   placeholder: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

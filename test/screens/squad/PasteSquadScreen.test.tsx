@@ -82,6 +82,15 @@ test('Back returns from the rows to the text', async () => {
   expect(await screen.findByLabelText('Players')).toHaveDisplayValue('Finn');
 });
 
+test('text without a player says so and leads back', async () => {
+  const { pressButton } = await pasteSquad('Hi all');
+  await screen.findByText('No players to add');
+
+  await pressButton('Back to the text');
+
+  expect(await screen.findByLabelText('Players')).toHaveDisplayValue('Hi all');
+});
+
 test('refuses more than 20,000 characters and keeps the text', async () => {
   const text = 'Finn\n'.repeat(4001);
 

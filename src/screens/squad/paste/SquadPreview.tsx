@@ -54,17 +54,17 @@ export function SquadPreview({ result, teammates, onSave, onEditText }: SquadPre
   const footer = (
     <>
       {footerMessage && <Notice tone="danger" message={footerMessage} />}
-      <Button
-        label={`Add ${formatCount(fields.length, 'player')}`}
-        isDisabled={fields.length === 0}
-        isBusy={submit.isRunning}
-        onPress={submit.run}
-      />
+      {fields.length === 0 ? (
+        <Button label="Back to the text" onPress={() => onEditText(isDirty)} />
+      ) : (
+        <Button label={`Add ${formatCount(fields.length, 'player')}`} isBusy={submit.isRunning} onPress={submit.run} />
+      )}
     </>
   );
   const editTextButton = <Button label="Edit text" variant="plain" size="small" onPress={() => onEditText(isDirty)} />;
   return (
     <StackScreen title="Check the squad" actions={editTextButton} footer={footer}>
+      {fields.length === 0 && <Notice tone="warning" title="No players to add" message="Try one name on each line." />}
       {unreadLines.length > 0 && (
         <Section title={`${formatCount(unreadLines.length, 'line')} not read as a player`}>
           <ListCard>
@@ -86,11 +86,13 @@ export function SquadPreview({ result, teammates, onSave, onEditText }: SquadPre
           </ListCard>
         </Section>
       )}
-      <Section title="Number, name and position">
-        {fields.map((field, index) => (
-          <PreviewRow key={field.id} form={form} index={index} teammates={teammates} onRemove={() => remove(index)} />
-        ))}
-      </Section>
+      {fields.length > 0 && (
+        <Section title="Number, name and position">
+          {fields.map((field, index) => (
+            <PreviewRow key={field.id} form={form} index={index} teammates={teammates} onRemove={() => remove(index)} />
+          ))}
+        </Section>
+      )}
     </StackScreen>
   );
 }
