@@ -72,7 +72,7 @@ export function createClosenessGoal(problem: Problem, selection: Selection): Goa
 export function createDeficitGoal(problem: Problem, { minutes }: Selection): Goal {
   const aheadRanks = getRanks(problem.input.players.map((player) => -(player.season?.deficitMinutes ?? 0)));
   const scale = getMeanSegmentMinutes(problem);
-  return { scope: 'player', getCost: (player) => (aheadRanks[player] * minutes[player]) / scale, stepCount: 2000 };
+  return { scope: 'player', getCost: (player) => (aheadRanks[player] * minutes[player]) / scale, stepCount: 800 };
 }
 
 /** Costs what the lineups of `segmentIndexes` lack of the highest total of `values` that they could have. */
@@ -113,7 +113,7 @@ export function createStrongLineupGoal({ input, segments }: Problem, selection: 
 export function createFairStartGoal({ input, segments }: Problem, selection: Selection): Goal {
   const applies = !input.settings.strongStart && segments[0].startMinute === 0;
   const dueRanks = getRanks(input.players.map((player) => -(player.season?.startShare ?? 0)));
-  return createLineupGoal(selection, applies ? [0] : [], dueRanks);
+  return { ...createLineupGoal(selection, applies ? [0] : [], dueRanks), stepCount: 800 };
 }
 
 /** Goal 3: one of the strongest players is always on, also where the ability floor rounds down to 0. */
@@ -145,5 +145,5 @@ export function createSubstitutionsGoal({ input }: Problem, { roles }: Selection
     }
     return count;
   }
-  return { scope: 'player', getCost: countEntries, stepCount: 8000 };
+  return { scope: 'player', getCost: countEntries, stepCount: 3000 };
 }
