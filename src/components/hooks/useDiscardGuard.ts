@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useRequestConfirmation } from '../ui';
+import { DISCARD_REQUEST, useRequestConfirmation } from '../ui';
 
 /** Asks before the coach leaves an edited form. Call the returned function before navigating away after a save. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
@@ -11,15 +11,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     // A reset follows a restored backup, after which the form's input has nothing left to be saved into.
     const isConfirmed =
-      isLeavingAllowedRef.current ||
-      data.action.type === 'RESET' ||
-      (await requestConfirmation({
-        title: 'Discard your changes?',
-        message: 'What you entered here hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+      isLeavingAllowedRef.current || data.action.type === 'RESET' || (await requestConfirmation(DISCARD_REQUEST));
     if (isConfirmed) navigation.dispatch(data.action);
   });
 

@@ -12,6 +12,14 @@ interface ConfirmationRequest {
   isDestructive?: boolean;
 }
 
+export const DISCARD_REQUEST: ConfirmationRequest = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);

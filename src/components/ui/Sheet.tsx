@@ -5,10 +5,11 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, motion, radius, spacing } from '@/theme';
+import { DISCARD_REQUEST, useRequestConfirmation } from './ConfirmationProvider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -17,31 +18,35 @@ interface SheetProps {
   subtitle?: string;
   /** Called when the coach dismisses the sheet. The owner closes it by no longer rendering it. */
   onClose(): void;
+  /** Makes the close button and Android's back button ask first. A swipe or a tap outside then does nothing. */
+  hasUnsavedChanges?: boolean;
   /** Rendered through a portal: keep the state of a text input inside a child component, or its cursor jumps. */
   children: ReactNode;
 }
 
 const ANIMATION_CONFIG = { duration: motion.base };
+const BACKDROP_APPEARANCE = { appearsOnIndex: 0, disappearsOnIndex: -1, opacity: 0.65 };
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.65}
-      accessibilityLabel="Dismiss"
-    />
-  );
+function DismissingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_APPEARANCE} accessibilityLabel="Dismiss" />;
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_APPEARANCE} pressBehavior="none" accessible={false} />;
 }
 
 /** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const requestConfirmation = useRequestConfirmation();
+
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedChanges || (await requestConfirmation(DISCARD_REQUEST))) onClose();
+  }, [hasUnsavedChanges, onClose, requestConfirmation]);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -55,11 +60,11 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      void requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [requestClose]);
 
   // The content outlives this component by the closing animation, when it must neither take a tap nor close a later sheet.
   function isClosing(): boolean {
@@ -77,7 +82,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       stackBehavior="push"
       onDismiss={handleDismiss}
       animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsavedChanges}
+      backdropComponent={hasUnsavedChanges ? InertBackdrop : DismissingBackdrop}
       topInset={insets.top}
       maxDynamicContentSize={windowHeight - insets.top - spacing.lg}
       keyboardBlurBehavior="restore"
@@ -103,7 +109,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
                 </Text>
               ) : null}
             </View>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label="Close" onPress={requestClose} />
           </View>
           {children}
         </View>

@@ -126,3 +126,45 @@ test('a cleared result can be entered again', async () => {
   await app.pressControl('Enter result');
   expect(await screen.findByLabelText('Riverside U10 0')).toBeVisible();
 });
+
+test('closing a sheet with a typed minute asks first and keeps the text', async () => {
+  const app = await openRecord();
+  await app.pressControl(/^Dev, Goal/);
+  await app.fillField('Minute', '14');
+  await app.pressControl('Close');
+  await app.pressControl('Keep editing');
+  expect(screen.getByLabelText('Minute')).toHaveDisplayValue('14');
+});
+
+test('closing a sheet with a changed start asks first', async () => {
+  const app = await openMinutes();
+  await app.pressControl(/^Esme, 20 min/);
+  await app.pressControl('Started the match', 'switch');
+  await app.pressControl('Close');
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
+test('closing a sheet with a shortened half asks first', async () => {
+  const app = await openMinutes();
+  await app.pressControl(/^Time played/);
+  await app.pressControl('Decrease 2nd half minutes');
+  await app.pressControl('Close');
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
+test('discarding an edited event closes its sheet and leaves the event as it was', async () => {
+  const app = await openRecord();
+  await app.pressControl(/^Dev, Goal/);
+  await app.fillField('Minute', '14');
+  await app.pressControl('Close');
+  await app.pressControl('Discard');
+  expect(screen.queryByText('Edit event')).toBeNull();
+  expect(screen.getByRole('button', { name: /^Dev, Goal.*minute 12/ })).toBeVisible();
+});
+
+test('an unedited sheet closes without a question', async () => {
+  const app = await openRecord();
+  await app.pressControl(/^Dev, Goal/);
+  await app.pressControl('Close');
+  expect(screen.queryByText('Edit event')).toBeNull();
+});

@@ -27,7 +27,7 @@ interface EventSheetProps {
   onClose(): void;
 }
 
-function EventForm(props: EventSheetProps): ReactElement {
+export function EventSheet(props: EventSheetProps): ReactElement {
   const { draft, types, record, getName, describeEffect, onSave, onDelete, onClose } = props;
   const requestConfirmation = useRequestConfirmation();
   const schema = createEventSchema(getMatchMinutes(record.fixture), record.events);
@@ -38,7 +38,8 @@ function EventForm(props: EventSheetProps): ReactElement {
   const input = useWatch({ control: form.control, compute: (values) => values });
   const validDraft = schema.safeParse(input).data;
   const effect = validDraft && describeEffect?.(validDraft);
-  const errorMessage = form.formState.errors.root?.message;
+  const { errors, isDirty } = form.formState;
+  const errorMessage = errors.root?.message;
 
   const submit = useFormSubmit(form, async (nextDraft) => {
     await onSave(nextDraft);
@@ -61,13 +62,13 @@ function EventForm(props: EventSheetProps): ReactElement {
   );
 
   function changeType(type: MatchEventType): void {
-    form.setValue('type', type);
+    form.setValue('type', type, { shouldDirty: true });
     form.clearErrors();
   }
 
   const eventId = draft.id;
   return (
-    <>
+    <Sheet title={eventId === null ? 'New event' : 'Edit event'} hasUnsavedChanges={isDirty} onClose={onClose}>
       <EventTypePicker types={types} value={input.type} isNewEvent={eventId === null} onChange={changeType} />
       <EventFields control={form.control} draft={draft} record={record} getName={getName} />
       {effect ? <Notice tone="accent" message={effect} /> : null}
@@ -82,14 +83,6 @@ function EventForm(props: EventSheetProps): ReactElement {
           onPress={() => deleteEvent.run(eventId)}
         />
       )}
-    </>
-  );
-}
-
-export function EventSheet(props: EventSheetProps): ReactElement {
-  return (
-    <Sheet title={props.draft.id === null ? 'New event' : 'Edit event'} onClose={props.onClose}>
-      <EventForm {...props} />
     </Sheet>
   );
 }

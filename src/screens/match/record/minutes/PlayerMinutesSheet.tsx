@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEqual } from 'es-toolkit';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -47,7 +48,7 @@ interface PlayerMinutesSheetProps {
   onClose(): void;
 }
 
-function PlayerMinutesForm({ record, player, onClose }: PlayerMinutesSheetProps): ReactElement {
+export function PlayerMinutesSheet({ record, player, onClose }: PlayerMinutesSheetProps): ReactElement {
   const savePlayerMinutes = useAppStore(recordStore, (state) => state.savePlayerMinutes);
   const removePlayerMatch = useAppStore(recordStore, (state) => state.removePlayerMatch);
   const requestConfirmation = useRequestConfirmation();
@@ -56,13 +57,17 @@ function PlayerMinutesForm({ record, player, onClose }: PlayerMinutesSheetProps)
   const isInRecord = recordWithPlayer === record;
   const hasKeeper = hasKeeperSlot(getFormation(fixture.formationId));
 
+  const matchMinutes = getMatchMinutes(fixture);
+  const defaultValues = toPlayerMinutesInput(getPlayerMatch(recordWithPlayer, player.id));
   const form = useForm<PlayerMinutesInput, unknown, PlayerMinutesEdit>({
-    resolver: zodResolver(createPlayerMinutesSchema(getMatchMinutes(fixture))),
-    defaultValues: toPlayerMinutesInput(getPlayerMatch(recordWithPlayer, player.id)),
+    resolver: zodResolver(createPlayerMinutesSchema(matchMinutes)),
+    defaultValues,
   });
   const { control } = form;
   const { errors, dirtyFields } = form.formState;
-  const [started, startPosition] = useWatch({ control, name: ['started', 'startPosition'] });
+  const values = useWatch({ control, compute: (input) => input });
+  const { started, startPosition } = values;
+  const minutesError = MINUTE_FIELDS.map(({ name }) => errors[name]?.message).find(Boolean);
 
   /** Shows the minutes that follow from the new start, in each field that the coach has not typed in. */
   function changeStart(start: PlayerStart): void {
@@ -93,7 +98,12 @@ function PlayerMinutesForm({ record, player, onClose }: PlayerMinutesSheetProps)
   );
 
   return (
-    <>
+    <Sheet
+      title={player.name}
+      subtitle={`Minutes in a ${matchMinutes} min match`}
+      hasUnsavedChanges={!isEqual(values, defaultValues)}
+      onClose={onClose}
+    >
       <ListCard>
         <SwitchRow
           title="Started the match"
@@ -113,38 +123,34 @@ function PlayerMinutesForm({ record, player, onClose }: PlayerMinutesSheetProps)
       )}
       <View style={styles.fields}>
         {MINUTE_FIELDS.filter(({ name }) => hasKeeper || name !== 'keeperMinutes').map((field) => (
-          <FormTextField
-            key={field.name}
-            {...field}
-            control={control}
-            inputMode="numeric"
-            returnKeyType="done"
-            selectTextOnFocus
-            isInSheet
-            style={styles.field}
-          />
+          <Field key={field.name} label={field.label} style={styles.field}>
+            <FormTextField
+              isBare
+              {...field}
+              control={control}
+              inputMode="numeric"
+              returnKeyType="done"
+              selectTextOnFocus
+              isInSheet
+            />
+          </Field>
         ))}
       </View>
-      <Text variant="caption" colour="textSecondary">
-        Available runs from arriving until an injury, a sending-off or full time.
-      </Text>
+      {/* A column is too narrow for a message, so the row shares one. */}
+      {minutesError ? (
+        <Text role="alert" variant="caption" colour="danger">
+          {minutesError}
+        </Text>
+      ) : (
+        <Text variant="caption" colour="textSecondary">
+          Available runs from arriving until an injury, a sending-off or full time.
+        </Text>
+      )}
       {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
       <Button label={isInRecord ? 'Save minutes' : 'Add to match'} isBusy={submit.isRunning} onPress={submit.run} />
       {isInRecord && (
         <Button label="Wasn’t there" icon={UserMinus} variant="danger" size="small" onPress={removePlayer.run} />
       )}
-    </>
-  );
-}
-
-export function PlayerMinutesSheet(props: PlayerMinutesSheetProps): ReactElement {
-  return (
-    <Sheet
-      title={props.player.name}
-      subtitle={`Minutes in a ${getMatchMinutes(props.record.fixture)} min match`}
-      onClose={props.onClose}
-    >
-      <PlayerMinutesForm {...props} />
     </Sheet>
   );
 }

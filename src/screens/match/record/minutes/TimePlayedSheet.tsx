@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useAction } from '@/components/hooks/useAction';
 import { Button, ListCard, ListRow, Sheet, Stepper } from '@/components/ui';
@@ -9,7 +10,8 @@ import type { Fixture } from '@/types/fixture';
 /** Corrects a match that was cut short, or that was ended early by mistake. */
 export function TimePlayedSheet({ fixture, onClose }: { fixture: Fixture; onClose(): void }): ReactElement {
   const savePlayedHalfMinutes = useAppStore(recordStore, (state) => state.savePlayedHalfMinutes);
-  const [minuteCounts, setMinuteCounts] = useState(fixture.playedHalfMinutes ?? []);
+  const storedCounts = fixture.playedHalfMinutes ?? [];
+  const [minuteCounts, setMinuteCounts] = useState(storedCounts);
   const save = useAction(async () => {
     await savePlayedHalfMinutes(fixture.id, minuteCounts);
     onClose();
@@ -31,7 +33,12 @@ export function TimePlayedSheet({ fixture, onClose }: { fixture: Fixture; onClos
   }
 
   return (
-    <Sheet title="Time played" subtitle="For a match that was cut short, or ended by mistake." onClose={onClose}>
+    <Sheet
+      title="Time played"
+      subtitle="For a match that was cut short, or ended by mistake."
+      hasUnsavedChanges={!isEqual(minuteCounts, storedCounts)}
+      onClose={onClose}
+    >
       <ListCard>{minuteCounts.map(renderHalf)}</ListCard>
       <Button
         label="We played it all"
