@@ -9,7 +9,6 @@ import {
   buildGames,
   buildPlayedFixture,
   buildSquad,
-  buildTeam,
   DAY_ID,
   FIXTURE_ID,
   openTestStores,
@@ -70,7 +69,7 @@ test('a game added to a day has the absences of that day', async () => {
 
 test('a short tournament game does not set the defaults of the next league match', async () => {
   const { loadDraft } = await openForm({ ...buildDaySeed(0), fixtures: [buildFixture(), ...buildGames(1)] });
-  expect((await loadDraft({ team: buildTeam() })).details).toMatchObject({ format: 7, halfLength: 25 });
+  expect((await loadDraft({ activeTeamId: TEAM_ID })).details).toMatchObject({ format: 7, halfLength: 25 });
 });
 
 test.each([buildPlayedFixture(), buildFixture({ status: 'live' })])(
@@ -102,4 +101,17 @@ test('a full disk leaves no season or day behind', async () => {
   const details = buildDetails({ competition: 'tournament', date: '2028-01-15' });
   await expect(createFixture(OWNER, details)).rejects.toThrow('disk is full');
   expect([sqlite.countRows('seasons'), sqlite.countRows('tournamentDays')]).toEqual([1, 0]);
+});
+
+test('a game added to a day belongs to the team of that day, whichever team is active', async () => {
+  const { loadDraft } = await openForm(buildDaySeed(1));
+  const draft = await loadDraft({ activeTeamId: 'team-2', tournamentDayId: DAY_ID });
+  expect(draft.team.id).toBe(TEAM_ID);
+});
+
+test('an unnamed day is deleted with its only game', async () => {
+  const { createFixture, getState, sqlite } = await openForm();
+  const fixture = await createFixture(OWNER, buildDetails({ competition: 'tournament' }));
+  await getState(fixtureDetailStore).removeFixture(fixture.id);
+  expect(sqlite.countRows('tournamentDays')).toBe(0);
 });

@@ -108,3 +108,41 @@ test('deleting a played game takes its minutes out of the balance', async () => 
   await getState(fixtureDetailStore).removeFixture('game-1');
   expect(await readPlannedMinutes('game-2')).toBeLessThan(GAME_MINUTES);
 });
+
+test('results entered after the day leave the rotas that were played', async () => {
+  const { enterResult, readSegments, services } = await openPlannedDay();
+  const expectedSegments = await readSegments('game-2');
+  services.clock.setNow('2027-01-23T19:00');
+  await enterResult(0, 0);
+  expect(await readSegments('game-2')).toEqual(expectedSegments);
+});
+
+test('a game that is running an hour late is still rebalanced', async () => {
+  const { enterResult, readPlannedMinutes, services } = await openPlannedDay();
+  services.clock.setNow('2027-01-23T12:00');
+  await enterResult(0, 0);
+  expect(await readPlannedMinutes('game-2')).toBe(GAME_MINUTES);
+});
+
+test('a failed rebalance keeps a manual result and the next rota', async () => {
+  const { enterResult, readSegments, services } = await openPlannedDay();
+  const expectedSegments = await readSegments('game-2');
+  services.sqlite.fillDisk('rotas');
+  await enterResult(0, 0);
+  expect(await readSegments('game-2')).toEqual(expectedSegments);
+  expect(services.sqlite.countRows('playerMatches')).toBe(8);
+});
+
+test('a failed rebalance keeps the record of a live game', async () => {
+  const { getState, services } = await openPlannedDay();
+  await getState(matchStore).kickOff('game-1');
+  services.clock.advanceMinutes(4);
+  services.sqlite.fillDisk('rotas');
+  await getState(matchStore).performAction({
+    type: 'endHalf',
+    halfIndex: 0,
+    isFullyCredited: false,
+    isMatchOver: true,
+  });
+  expect(services.sqlite.countRows('playerMatches')).toBe(8);
+});

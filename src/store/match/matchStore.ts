@@ -5,6 +5,7 @@ import { getStateAt } from '@/engine/match/replayMatch';
 import type { LiveAction } from '@/types/liveAction';
 import { createTaskQueue } from '@/utils/createTaskQueue';
 import type { StoreDefinition } from '../core/StoreContext';
+import { tournamentStore } from '../tournament/tournamentStore';
 import { loadLiveMatch, type LoadedMatch } from './loadMatch';
 import { appendAction, replanMatch, shiftTimestamps, startMatch, truncateMatch } from './writeMatch';
 
@@ -48,7 +49,7 @@ function measureClockStep(match: LoadedMatch, lastSeenTime: number, now: number)
   return stepMs > CLOCK_STEP_TOLERANCE_MS ? stepMs : 0;
 }
 
-export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, services, revisionStore }) => {
+export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, services, revisionStore, getStore }) => {
   const enqueueTask = createTaskQueue();
   let loadedRevision = -1;
   let lastSeenTime = -Infinity;
@@ -122,8 +123,15 @@ export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, s
         return commitMatch((connection) => startMatch(connection, fixtureId, lastSeenTime));
       }),
 
-    performAction: (action) =>
-      changeMatch((connection, match, now) => appendAction(connection, match, { action, now })),
+    async performAction(action) {
+      const fixture = store.getState().match?.fixture;
+      const changedMatch = await changeMatch((connection, match, now) =>
+        appendAction(connection, match, { action, now }),
+      );
+      const isFullTime = store.getState().match === null;
+      if (fixture && isFullTime) void getStore(tournamentStore).getState().rebalanceDay(fixture);
+      return changedMatch;
+    },
 
     replan: () => changeMatch(replanMatch),
 

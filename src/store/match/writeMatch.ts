@@ -18,7 +18,6 @@ import { UserError } from '@/types/errors';
 import type { LiveAction } from '@/types/liveAction';
 import { createId } from '../core/createId';
 import { loadRotaInput } from '../rota/loadRotaInput';
-import { rebalanceTournamentDay } from '../tournament/planRemainingGames';
 import { checkKickOff, loadLiveMatch, type KickOffCheck, type LoadedMatch } from './loadMatch';
 
 // Each exported function runs inside one transaction and returns the match that is live afterwards.
@@ -82,7 +81,6 @@ export async function appendAction(
   await saveAvailability(connection, match, nextMatch.loggedState);
   if (nextMatch.loggedState.phase === 'fullTime') {
     await saveRecord(connection, nextMatch);
-    await rebalanceTournamentDay(connection, match.fixture, now);
     return null;
   }
   await upsertLiveLogEntries(connection, [entry]);

@@ -1,5 +1,6 @@
 import { deleteSegmentsAfterVersion } from '@/database/queries/replannedSegments';
 import { selectRota } from '@/database/queries/rotas';
+import { selectPlannedSegments } from '@/database/queries/rotaSegments';
 import type { SqlConnection } from '@/database/SqlConnection';
 import { hasSameMinutes } from '@/engine/fixtures/dayTotals';
 import { hasRecord, isAwaitingKickOff } from '@/engine/fixtures/fixtureFacts';
@@ -16,10 +17,11 @@ import {
 import type { EventDraft } from '@/engine/match/record/eventDraft';
 import type { MatchRecord } from '@/engine/match/record/MatchRecord';
 import type { PlayerMinutesEdit } from '@/engine/match/record/minutesInput';
+import { addPlannedChanges } from '@/engine/match/record/plannedEvents';
 import { UserError } from '@/types/errors';
 import { createId } from '../core/createId';
 import type { StoreDefinition } from '../core/StoreContext';
-import { rebalanceTournamentDay } from '../tournament/planRemainingGames';
+import { tournamentStore } from '../tournament/tournamentStore';
 import { readMatchRecord, readRecordData, type RecordData } from './readRecordData';
 import { writeMatchRecord } from './writeMatchRecord';
 
@@ -39,17 +41,18 @@ export interface RecordState {
 
 type RecordUpdate = (record: MatchRecord, connection: SqlConnection) => MatchRecord | Promise<MatchRecord>;
 
-export const recordStore: StoreDefinition<RecordState> = (store, { database, services }) => {
+export const recordStore: StoreDefinition<RecordState> = (store, { database, getStore }) => {
   /** Every action writes through here, from the stored record and in one transaction. */
-  function updateRecord(fixtureId: string, update: RecordUpdate): Promise<void> {
-    return database.write(async (connection) => {
+  async function updateRecord(fixtureId: string, update: RecordUpdate): Promise<void> {
+    const [before, after] = await database.write(async (connection) => {
       const storedRecord = await readMatchRecord(connection, fixtureId);
       const record = await update(storedRecord, connection);
       await writeMatchRecord(connection, record);
-      if (!hasSameMinutes(storedRecord.playerMatches, record.playerMatches)) {
-        await rebalanceTournamentDay(connection, record.fixture, services.clock.getNow());
-      }
+      return [storedRecord, record];
     });
+    if (!hasSameMinutes(before.playerMatches, after.playerMatches)) {
+      void getStore(tournamentStore).getState().rebalanceDay(after.fixture);
+    }
   }
 
   function editRecord(fixtureId: string, edit: RecordUpdate): Promise<void> {
@@ -68,9 +71,10 @@ export const recordStore: StoreDefinition<RecordState> = (store, { database, ser
     },
 
     saveManualResult: (result) =>
-      updateRecord(result.fixture.id, ({ fixture }) => {
+      updateRecord(result.fixture.id, async ({ fixture }, connection) => {
         if (!isAwaitingKickOff(fixture)) throw new UserError('This match has already kicked off or has a result.');
-        return result;
+        const plan = await selectPlannedSegments(connection, fixture.id);
+        return addPlannedChanges(result, plan, { fixtureId: fixture.id, createId });
       }),
 
     saveMatchEvent: (fixtureId, draft) =>

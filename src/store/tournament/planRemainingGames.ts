@@ -3,6 +3,7 @@ import { selectRota } from '@/database/queries/rotas';
 import { selectPlannedSegments } from '@/database/queries/rotaSegments';
 import type { SqlConnection } from '@/database/SqlConnection';
 import { isAwaitingKickOff } from '@/engine/fixtures/fixtureFacts';
+import { isKickOffLongPast } from '@/engine/fixtures/kickOff';
 import { planTournamentDay, type TournamentGame } from '@/engine/rota/planTournamentDay';
 import type { RotaInput, RotaOptions } from '@/engine/rota/types';
 import { UserError } from '@/types/errors';
@@ -67,23 +68,22 @@ export async function planRemainingGames(
 }
 
 /**
- * Re-plans the games that remain on a fixture's tournament day, if it has one, from the minutes actually played. Call
- * it in the transaction that writes or deletes a record. It leaves alone a rota that is edited by hand; one that comes
- * before a played game, since its result is still to be entered from it; and one that is out of date, since planning
- * it may need a choice from the coach, which must not hold up the record.
+ * Re-plans the games that remain on a day from the minutes actually played. It leaves alone a rota that is edited by
+ * hand; one that is out of date, since planning it may need a choice from the coach; and one that comes before a played
+ * game or is long past, since its result is still to be entered from it.
  */
-export async function rebalanceTournamentDay(
+export async function rebalanceRemainingGames(
   connection: SqlConnection,
-  { teamId, tournamentDayId }: Fixture,
+  { teamId, tournamentDayId }: { teamId: string; tournamentDayId: string },
   now: number,
 ): Promise<void> {
-  if (tournamentDayId === null) return;
   const fixtures = await selectTournamentGames(connection, tournamentDayId);
   const summaries = await loadFixtureSummaries(connection, teamId, fixtures);
   const games: RemainingGame[] = [];
   for (const [index, { fixture, stage, rota }] of summaries.entries()) {
     if (stage !== 'ready') continue;
-    const isFixed = rota?.editedByHand || !fixtures.slice(index).every(isAwaitingKickOff);
+    const isAwaitingResult = isKickOffLongPast(fixture.kickOff, now) || !fixtures.slice(index).every(isAwaitingKickOff);
+    const isFixed = rota?.editedByHand || isAwaitingResult;
     const fixedSegments = isFixed ? await selectPlannedSegments(connection, fixture.id) : undefined;
     games.push({ fixture, input: await loadRotaInput(connection, fixture), fixedSegments });
   }

@@ -1,3 +1,4 @@
+import type { StoreApi } from 'zustand';
 import { upsertAvailability } from '@/database/queries/availability';
 import { selectRotasOfFixtures } from '@/database/queries/fixtureList';
 import { selectTournamentGames, upsertFixtures } from '@/database/queries/fixtures';
@@ -20,7 +21,12 @@ import { ensureSeason } from '../ensureSeason';
 import { loadFixtureSummaries } from '../fixtures/loadFixtureSummaries';
 import { loadPlayerMinutes } from '../fixtures/loadPlayerMinutes';
 import { teamStore } from '../teamStore';
-import { planRemainingGames, selectRemainingGames, type DayPlanRequest } from './planRemainingGames';
+import {
+  planRemainingGames,
+  rebalanceRemainingGames,
+  selectRemainingGames,
+  type DayPlanRequest,
+} from './planRemainingGames';
 
 export interface DayDetail {
   day: TournamentDay;
@@ -30,6 +36,8 @@ export interface DayDetail {
 
 export interface TournamentState {
   detailsById: Partial<Record<string, DayDetail>>;
+  /** The days whose last rebalance failed, and that have not been planned since. */
+  unbalancedDayIds: readonly string[];
   /** Resolves to false for a deleted day and keeps its last detail, so that its screen does not change as it closes. */
   loadDay(tournamentDayId: string): Promise<boolean>;
   createDay(teamId: string, details: DayDetails): Promise<TournamentDay>;
@@ -42,6 +50,11 @@ export interface TournamentState {
   listHandEditedGames(tournamentDayId: string): Promise<Fixture[]>;
   /** Screens call this through `usePlanDay`, which asks before replacing a rota edited by hand. */
   planDay(tournamentDayId: string, request: DayPlanRequest): Promise<void>;
+  /**
+   * Call it once a change to `fixture`'s minutes is committed. It is a transaction of its own and never rejects, so that
+   * it can neither roll back nor delay a result. It does nothing for a fixture outside a tournament day.
+   */
+  rebalanceDay(fixture: Fixture): Promise<void>;
 }
 
 async function readDetail(connection: SqlConnection, tournamentDayId: string): Promise<DayDetail | null> {
@@ -64,8 +77,14 @@ async function writeDay(connection: SqlConnection, draft: Omit<TournamentDay, 's
   return day;
 }
 
+function setDayBalanced(store: StoreApi<TournamentState>, tournamentDayId: string, isBalanced: boolean): void {
+  const otherIds = store.getState().unbalancedDayIds.filter((id) => id !== tournamentDayId);
+  store.setState({ unbalancedDayIds: isBalanced ? otherIds : [...otherIds, tournamentDayId] });
+}
+
 export const tournamentStore: StoreDefinition<TournamentState> = (store, { database, services, getStore }) => ({
   detailsById: {},
+  unbalancedDayIds: [],
 
   async loadDay(tournamentDayId) {
     const detail = await database.read((connection) => readDetail(connection, tournamentDayId));
@@ -108,8 +127,23 @@ export const tournamentStore: StoreDefinition<TournamentState> = (store, { datab
       return games.filter((game) => rotas.some((rota) => rota.fixtureId === game.id && rota.editedByHand));
     }),
 
-  planDay: (tournamentDayId, request) =>
-    database.write((connection) =>
+  async planDay(tournamentDayId, request) {
+    await database.write((connection) =>
       planRemainingGames(connection, tournamentDayId, { ...request, now: services.clock.getNow() }),
-    ),
+    );
+    setDayBalanced(store, tournamentDayId, true);
+  },
+
+  async rebalanceDay({ teamId, tournamentDayId }) {
+    if (tournamentDayId === null) return;
+    try {
+      await database.write((connection) =>
+        rebalanceRemainingGames(connection, { teamId, tournamentDayId }, services.clock.getNow()),
+      );
+      setDayBalanced(store, tournamentDayId, true);
+    } catch {
+      // The earlier rotas stay playable. The day's notice offers a retry, which reports the cause.
+      setDayBalanced(store, tournamentDayId, false);
+    }
+  },
 });

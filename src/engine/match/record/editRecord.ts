@@ -1,7 +1,8 @@
 import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import type { MatchEvent, PlayerMatch } from '@/types/record';
 import { getScore } from '../liveEvents';
-import { deletePlayerEvents } from './editEvents';
+import { deletePlayerEvents, sortEvents } from './editEvents';
+import { isPitchEntry } from './eventRules';
 import { createPlayerMatch, findLateArrival, getPlayerMatch, type MatchRecord } from './MatchRecord';
 import type { PlayerMinutesEdit } from './minutesInput';
 import { applyTimelineChange, clampMinutes } from './recordMinutes';
@@ -18,14 +19,22 @@ function replacePlayerMatch(record: MatchRecord, nextRow: PlayerMatch): MatchRec
   };
 }
 
-/** Replaces the events, and moves the score and the minutes with them. A player who arrived late did not start. */
+/** A late arrival rules out a start. In a manual result, going off without having come on implies one. */
+function inferStart({ fixture }: MatchRecord, row: PlayerMatch, events: readonly MatchEvent[]): PlayerMatch {
+  const { playerId } = row;
+  if (findLateArrival(events, playerId)) return { ...row, ...NO_START };
+  const firstChange = sortEvents(events).find(
+    (event) => event.replacedPlayerId === playerId || (event.playerId === playerId && isPitchEntry(event)),
+  );
+  return fixture.status === 'manual' && firstChange?.replacedPlayerId === playerId ? { ...row, started: true } : row;
+}
+
+/** Replaces the events, and moves the score, the starts and the minutes with them. */
 export function setEvents(record: MatchRecord, events: readonly MatchEvent[]): MatchRecord {
   return applyTimelineChange(record, {
     fixture: { ...record.fixture, ...getScore({ events }) },
     events,
-    playerMatches: record.playerMatches.map((row) =>
-      findLateArrival(events, row.playerId) ? { ...row, ...NO_START } : row,
-    ),
+    playerMatches: record.playerMatches.map((row) => inferStart(record, row, events)),
   });
 }
 

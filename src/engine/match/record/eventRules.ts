@@ -35,6 +35,11 @@ export function isLineupChange(type: MatchEventType): boolean {
   return type === 'sub' || type === 'positionChange';
 }
 
+/** Whether the event's `playerId` is on the pitch after it. */
+export function isPitchEntry({ type, position }: Pick<MatchEvent, 'type' | 'position'>): boolean {
+  return type === 'sub' || position !== null;
+}
+
 export function isOurGoal({ type }: Pick<MatchEvent, 'type'>): boolean {
   return type === 'goal' || type === 'penaltyScored';
 }

@@ -4,9 +4,7 @@ import type { PlayerMatch } from '@/types/record';
 import { saveEvent } from './editEvents';
 import { setEvents } from './editRecord';
 import type { EventDraft } from './eventDraft';
-import { isLineupChange } from './eventRules';
 import { getCreditedMinutes, type MatchRecord } from './MatchRecord';
-import { isTimelineComplete } from './recordMinutes';
 
 /** Returns "Started · 25 min in goal", or an empty string when there is nothing to add to the minutes. */
 export function describeRole(
@@ -60,10 +58,6 @@ export function describeMinutesEffect(record: MatchRecord, draft: EventDraft, ge
   const events = saveEvent(record.events, draft, { fixtureId: record.fixture.id, createId: () => 'unsaved' });
   const changes = listMinuteChanges(record, setEvents(record, events), getName);
   if (changes.length > 0) return changes.join('\n');
-  if (draft.type === 'red' && draft.minute === null)
-    return 'Add the minute to take the rest of the match off their time.';
-  if (isLineupChange(draft.type) && !isTimelineComplete(record)) {
-    return 'This match’s minutes were entered as totals, so a change doesn’t move them. Edit them under Minutes.';
-  }
-  return null;
+  const isUntimedDismissal = draft.type === 'red' && draft.minute === null;
+  return isUntimedDismissal ? 'Add the minute to take the rest of the match off their time.' : null;
 }

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
+import { applyEqualShares } from '@/engine/match/record/defaultMinutes';
 import { deleteEvent, saveEvent } from '@/engine/match/record/editEvents';
 import { excludePlayer, setEvents, setPlayerMinutes, setPlayerStart } from '@/engine/match/record/editRecord';
 import { createEventDraft, createEventSchema, toEventInput, type EventDraft } from '@/engine/match/record/eventDraft';
-import { getPlayerMatch, type MatchRecord } from '@/engine/match/record/MatchRecord';
+import { createPlayerMatch, getPlayerMatch, type MatchRecord } from '@/engine/match/record/MatchRecord';
 import { getTimelineMinutes } from '@/engine/match/record/recordMinutes';
 import { listTimelineEntries } from '@/engine/match/record/timeline';
 import { createId } from '@/store/core/createId';
@@ -52,6 +53,34 @@ test.each(['injury', 'red'] as const)('a %s event ends the minutes played, in go
 test('a red card of unknown minute moves no minutes', () => {
   const record = applyDraft(buildMatchRecord(), createEventDraft('red', { playerId: AMARA }));
   expect(record.playerMatches).toEqual(buildMatchRecord().playerMatches);
+});
+
+/** Returns a manual result with Amara in goal throughout and 32 minutes, but no start, for everyone else. */
+function buildTotalsRecord(): MatchRecord {
+  const fixture = { ...buildMatchRecord().fixture, status: 'manual', ourScore: 0 } as const;
+  const rows = buildMatchRecord().playerMatches.map((row) => createPlayerMatch(fixture, row.playerId));
+  return { fixture, events: [], playerMatches: applyEqualShares(rows, fixture, AMARA) };
+}
+
+test('a change added to a manual result sets the minutes of its two players only', () => {
+  const { playerMatches } = applyDraft(buildTotalsRecord(), { ...SUBSTITUTION, minute: 15 });
+  expect(playerMatches.map((row) => row.minutesPlayed)).toEqual([40, 32, 32, 32, 15, 25]);
+});
+
+test('in a manual result a player who goes off without having come on started', () => {
+  const { playerMatches } = applyDraft(buildTotalsRecord(), SUBSTITUTION);
+  expect(playerMatches.filter((row) => row.started).map((row) => row.playerId)).toEqual([AMARA, ESME]);
+});
+
+test('replacing the keeper in a manual result moves the minutes in goal', () => {
+  const record = applyDraft(buildTotalsRecord(), { ...SUBSTITUTION, minute: 30, replacedPlayerId: AMARA });
+  expect([AMARA, FINN].map((playerId) => getPlayerMatch(record, playerId).keeperMinutes)).toEqual([30, 10]);
+});
+
+test('a second change in a manual result builds on the first', () => {
+  const secondChange = createEventDraft('sub', { minute: 30, playerId: ESME, replacedPlayerId: FINN });
+  const record = applyDraft(applyDraft(buildTotalsRecord(), SUBSTITUTION), secondChange);
+  expect([ESME, FINN].map((playerId) => getPlayerMatch(record, playerId).minutesPlayed)).toEqual([30, 10]);
 });
 
 test('moving an injury moves the change that replaced the injured player', () => {

@@ -79,3 +79,16 @@ test('a full disk shows an error and keeps the score', async () => {
   expect(await screen.findByText(/storage is full/)).toBeVisible();
   expect(screen.getByLabelText('Riverside U10 1')).toBeVisible();
 });
+
+test('a result that follows the rota has its changes in the timeline', async () => {
+  const app = await openResultForm();
+  await app.pressControl('Save result');
+  expect(await screen.findByRole('button', { name: /^Finn on for Esme.*minute 20/ })).toBeVisible();
+});
+
+test('a result with other minutes than the rota’s has none of its changes', async () => {
+  const app = await openResultForm();
+  await app.fillField('Minutes played: Finn', '15');
+  await app.pressControl('Save result');
+  expect(await screen.findByText('Nothing logged')).toBeVisible();
+});
