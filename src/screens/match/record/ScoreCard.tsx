@@ -27,7 +27,7 @@ function ScoreColumn({ side, name, score, controls }: ScoreColumnProps): ReactEl
         <Text variant="figureScore" colour={side === 'ours' ? 'accent' : 'text'} align="center" isCompact>
           {score}
         </Text>
-        <Text variant="bodyStrong" align="center" numberOfLines={3}>
+        <Text variant="bodyStrong" align="center">
           {name}
         </Text>
       </View>

@@ -24,10 +24,11 @@ export function ShareSummarySheet({ view, onClose }: { view: RecordView; onClose
           onChange={setIsScoreIncluded}
         />
       </ListCard>
+      {/* Above the preview, which a large squad makes taller than the screen. */}
+      <Button label="Share as text" icon={Share} isBusy={share.isRunning} onPress={share.run} />
       <Card>
         <Text variant="caption">{summary}</Text>
       </Card>
-      <Button label="Share as text" icon={Share} isBusy={share.isRunning} onPress={share.run} />
     </Sheet>
   );
 }

@@ -1,50 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { CheckMark, ListCard, Text, Touchable, useInputStyles } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { CheckMark, ListCard, Text, TextField, Touchable } from '@/components/ui';
 import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { canStart, type ResultInput } from '@/engine/match/record/manualResult';
 import { COMPACT_MAX_FONT_SCALE, FONT_FAMILIES, spacing, TEXT_STYLES, useTheme } from '@/theme';
 import type { PlayerMatch } from '@/types/record';
 import type { ResultDraft } from './ResultDraft';
-
-interface MinutesCellProps {
-  label: string;
-  value: string;
-  isInvalid: boolean;
-  onChange(text: string): void;
-}
-
-/** The column heading is the visible label, so this is a bare input rather than a `TextField`. */
-function MinutesCell({ label, value, isInvalid, onChange }: MinutesCellProps): ReactElement {
-  const inputStyles = useInputStyles();
-  const { colours, scheme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-  return (
-    <TextInput
-      aria-label={label}
-      value={value}
-      onChangeText={onChange}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      inputMode="numeric"
-      returnKeyType="done"
-      selectTextOnFocus
-      cursorColor={colours.accent}
-      keyboardAppearance={scheme}
-      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      style={[
-        inputStyles.box,
-        inputStyles.singleLine,
-        styles.column,
-        styles.cell,
-        { color: value === '0' ? colours.textSecondary : colours.text, backgroundColor: colours.background },
-        isFocused && inputStyles.focusedBox,
-        isInvalid && inputStyles.invalidBox,
-      ]}
-    />
-  );
-}
 
 interface MinutesTableProps {
   draft: ResultDraft;
@@ -54,6 +16,7 @@ interface MinutesTableProps {
 
 function MinutesTableRow({ draft, errors, hasKeeper, row }: MinutesTableProps & { row: PlayerMatch }): ReactElement {
   const { input, preview, getName, updateInput } = draft;
+  const { colours } = useTheme();
   const name = getName(row.playerId);
   const index = input.players.findIndex((player) => player.playerId === row.playerId);
   const rowErrors = errors?.[index];
@@ -68,11 +31,18 @@ function MinutesTableRow({ draft, errors, hasKeeper, row }: MinutesTableProps & 
 
   function renderCell(field: 'minutesPlayed' | 'keeperMinutes', label: string): ReactElement {
     return (
-      <MinutesCell
+      <TextField
+        isBare
         label={`${label}: ${name}`}
         value={input.players[index][field] ?? String(row[field])}
-        isInvalid={rowErrors?.[field] !== undefined}
-        onChange={(text) => updatePlayer({ [field]: text })}
+        errorMessage={rowErrors?.[field]?.message}
+        onChangeText={(text) => updatePlayer({ [field]: text })}
+        inputMode="numeric"
+        returnKeyType="done"
+        selectTextOnFocus
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.column}
+        inputStyle={[styles.cell, { backgroundColor: colours.background }]}
       />
     );
   }

@@ -72,7 +72,7 @@ export function ResultForm({ view, onSaved }: { view: RecordView; onSaved(): voi
   return (
     <StackScreen
       title="Enter result"
-      subtitle={`${fixture.opponent} · ${formatStoredDate(fixture.kickOff, 'ddd D MMM')}`}
+      subtitle={`${formatStoredDate(fixture.kickOff, 'ddd D MMM')} · ${fixture.opponent}`}
       footer={footer}
     >
       <ResultEvents draft={draft} teamName={view.team.name} />

@@ -3,20 +3,19 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { PlayerAvatar } from '@/components/PlayerAvatar';
-import { Card, FormTextField, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { Card, FormTextField, Icon, IconButton, Touchable } from '@/components/ui';
 import type { PlayerReview } from '@/engine/match/record/editRecord';
 import type { ReviewInput } from '@/engine/match/record/reviewInput';
 import { createStylesHook, radius, spacing } from '@/theme';
 import type { Player } from '@/types/player';
 import { RatingInput } from './RatingStars';
+import { ReviewHeader } from './ReviewHeader';
 
 interface ReviewCardProps {
   control: Control<ReviewInput, unknown, PlayerReview[]>;
   /** The player's index in the form's `players`. */
   index: number;
   player: Player;
-  /** What the player did, such as "35 min · 2 goals". */
   summary: string;
   hasNote: boolean;
 }
@@ -29,31 +28,22 @@ export function ReviewCard({ control, index, player, summary, hasNote }: ReviewC
   const isAwarded = award.value === player.id;
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <PlayerAvatar player={player} />
-        <View style={styles.titles}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {player.name}
-          </Text>
-          <Text variant="caption" colour="textSecondary">
-            {summary}
-          </Text>
-          {isAwarded && (
-            <Text variant="captionStrong" colour="warning">
-              Player of the match
-            </Text>
-          )}
-        </View>
-        <Touchable
-          role="checkbox"
-          aria-label={`Player of the match: ${player.name}`}
-          aria-checked={isAwarded}
-          onPress={() => award.onChange(isAwarded ? null : player.id)}
-          style={[styles.award, isAwarded && styles.givenAward]}
-        >
-          <Icon icon={Trophy} colour={isAwarded ? 'onFill' : 'textSecondary'} />
-        </Touchable>
-      </View>
+      <ReviewHeader
+        player={player}
+        summary={summary}
+        isAwarded={isAwarded}
+        trailing={
+          <Touchable
+            role="checkbox"
+            aria-label={`Player of the match: ${player.name}`}
+            aria-checked={isAwarded}
+            onPress={() => award.onChange(isAwarded ? null : player.id)}
+            style={[styles.award, isAwarded && styles.givenAward]}
+          >
+            <Icon icon={Trophy} colour={isAwarded ? 'onFill' : 'textSecondary'} />
+          </Touchable>
+        }
+      />
       <View style={styles.controls}>
         <Controller
           control={control}
@@ -89,8 +79,6 @@ export function ReviewCard({ control, index, player, summary, hasNote }: ReviewC
 
 const useStyles = createStylesHook(({ colours }) => ({
   card: { gap: spacing.xxs, paddingHorizontal: 12, paddingTop: 12, paddingBottom: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1 },
   award: {
     alignItems: 'center',
     justifyContent: 'center',
