@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { getErrorMessage } from '@/types/errors';
 import { showToast } from '../ui';
 
 export interface Action<Parameters extends unknown[]> {
+  /** Keeps its identity between renders, and calls the latest handler. */
   run(...parameters: Parameters): void;
   isRunning: boolean;
 }
@@ -21,18 +22,23 @@ export function useAction<Parameters extends unknown[]>(
 ): Action<Parameters> {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
+  const callbacksRef = useRef({ handler, onError });
+  useLayoutEffect(() => {
+    callbacksRef.current = { handler, onError };
+  });
 
-  function run(...parameters: Parameters): void {
+  const run = useCallback((...parameters: Parameters) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    handler(...parameters)
-      .catch(onError)
+    callbacksRef.current
+      .handler(...parameters)
+      .catch(callbacksRef.current.onError)
       .finally(() => {
         isRunningRef.current = false;
         setIsRunning(false);
       });
-  }
+  }, []);
 
   return { run, isRunning };
 }

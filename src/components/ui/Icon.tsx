@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type ColourName } from '@/theme';
 
@@ -11,13 +11,14 @@ interface IconProps {
   colour?: ColourName;
 }
 
-export function Icon({ icon: Glyph, size = 20, colour = 'text' }: IconProps): ReactElement {
+/** Memoised, because each glyph is a tree of SVG components. */
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, colour = 'text' }: IconProps): ReactElement {
   const { colours } = useTheme();
   return (
     <View aria-hidden style={styles.frame}>
       <Glyph size={size} color={colours[colour]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ frame: { pointerEvents: 'none' } });

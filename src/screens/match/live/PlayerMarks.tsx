@@ -1,18 +1,18 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PITCH_COLOURS, radius } from '@/theme';
 
 /** Marks a player who is in the change that the card shows. */
-export function ChangeMark({ direction }: { direction: 'on' | 'off' }): ReactElement {
+export const ChangeMark = memo(function ChangeMark({ direction }: { direction: 'on' | 'off' }): ReactElement {
   const Arrow = direction === 'on' ? ArrowUp : ArrowDown;
   return (
     <View aria-hidden style={styles.change}>
       <Arrow size={13} strokeWidth={3} color={direction === 'on' ? PITCH_COLOURS.success : PITCH_COLOURS.danger} />
     </View>
   );
-}
+});
 
 export function CardMark({ type }: { type: 'yellow' | 'red' }): ReactElement {
   const backgroundColor = type === 'yellow' ? PITCH_COLOURS.warning : PITCH_COLOURS.danger;

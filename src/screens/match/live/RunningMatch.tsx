@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertPermissionBanner } from '@/components/AlertPermissionBanner';
@@ -17,7 +17,7 @@ import { MatchToolbar } from './MatchToolbar';
 import { PitchNotices } from './PitchNotices';
 import { Scoreboard } from './Scoreboard';
 import { OpenSheet } from './sheets/OpenSheet';
-import { useMatchControls } from './useMatchControls';
+import { useMatchControls, type MatchProps } from './useMatchControls';
 
 function useScreenAwake(): void {
   const { screenLock } = useServices();
@@ -31,13 +31,9 @@ function useScreenAwake(): void {
 }
 
 /** The middle scrolls only on a small phone; the score and the buttons always stay in view. */
-export function RunningMatch({ match }: { match: ShownMatch }): ReactElement {
+const MatchPanels = memo(function MatchPanels(props: MatchProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const props = { match, controls: useMatchControls(match) };
-  useScreenAwake();
-  // An Undo toast must not outlive the screen that it acts on.
-  useFocusEffect(useCallback(() => hideToast, []));
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Scoreboard {...props} />
@@ -47,7 +43,7 @@ export function RunningMatch({ match }: { match: ShownMatch }): ReactElement {
         style={styles.body}
         contentContainerStyle={styles.content}
       >
-        {hasSubstitutes(match.state) && <AlertPermissionBanner />}
+        {hasSubstitutes(props.match.state) && <AlertPermissionBanner />}
         <ChangeCard {...props} />
         <LivePitch {...props}>
           <PitchNotices {...props} />
@@ -56,8 +52,20 @@ export function RunningMatch({ match }: { match: ShownMatch }): ReactElement {
       </ScrollView>
       <EventButtons {...props} />
       <MatchToolbar {...props} />
-      <OpenSheet {...props} />
     </View>
+  );
+});
+
+export function RunningMatch({ match }: { match: ShownMatch }): ReactElement {
+  const { sheet, controls } = useMatchControls(match);
+  useScreenAwake();
+  // An Undo toast must not outlive the screen that it acts on.
+  useFocusEffect(useCallback(() => hideToast, []));
+  return (
+    <>
+      <MatchPanels match={match} controls={controls} />
+      <OpenSheet match={match} controls={controls} sheet={sheet} />
+    </>
   );
 }
 

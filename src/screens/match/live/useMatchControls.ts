@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showErrorToast, useAction } from '@/components/hooks/useAction';
 import { hideToast, showToast } from '@/components/ui';
@@ -24,7 +24,6 @@ export type MatchSheet =
   | { type: 'emptySlot'; slotIndex: number };
 
 export interface MatchControls {
-  sheet: MatchSheet | null;
   openSheet(sheet: MatchSheet): void;
   closeSheet(): void;
   /** Each of these closes the open sheet, and reports its outcome in a toast. */
@@ -38,7 +37,11 @@ export interface MatchProps {
   controls: MatchControls;
 }
 
-export function useMatchControls({ fixture, getName }: ShownMatch): MatchControls {
+/** `controls` keeps its identity when `sheet` changes. */
+export function useMatchControls({ fixture, getName }: ShownMatch): {
+  sheet: MatchSheet | null;
+  controls: MatchControls;
+} {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   const { haptics } = useServices();
   const bottomOffset = useSafeAreaInsets().bottom + TOAST_OFFSET;
@@ -47,49 +50,56 @@ export function useMatchControls({ fixture, getName }: ShownMatch): MatchControl
   const storeUndo = useAppStore(matchStore, (state) => state.undoAction);
   const [sheet, setSheet] = useState<MatchSheet | null>(null);
 
-  const undo = useAction(async (entry: LiveLogEntry) => {
+  const { run: undoAction } = useAction(async (entry: LiveLogEntry) => {
     setSheet(null);
     await storeUndo(entry.sequence);
     haptics.play('selection');
     showToast({ tone: 'accent', message: `Undone. ${describeAction(entry.action, getName)}`, bottomOffset });
   });
 
-  function confirmAction(match: ShownMatch | null): void {
-    const entry = match?.log.at(-1);
-    if (!match || !entry) return;
-    haptics.play('event');
-    if (UNCONFIRMED_ACTION_TYPES.includes(entry.action.type)) return hideToast();
-    const action = { label: 'Undo', onPress: () => undo.run(entry) };
-    // An empty goal opens a sheet, which a toast at the bottom would cover.
-    const position = isKeeperMissing(match.state) ? 'top' : 'bottom';
-    showToast({ message: describeAction(entry.action, getName), action, position, bottomOffset });
-  }
+  const confirmAction = useCallback(
+    (match: ShownMatch | null) => {
+      const entry = match?.log.at(-1);
+      if (!match || !entry) return;
+      haptics.play('event');
+      if (UNCONFIRMED_ACTION_TYPES.includes(entry.action.type)) return hideToast();
+      const action = { label: 'Undo', onPress: () => undoAction(entry) };
+      // An empty goal opens a sheet, which a toast at the bottom would cover.
+      const position = isKeeperMissing(match.state) ? 'top' : 'bottom';
+      showToast({ message: describeAction(entry.action, getName), action, position, bottomOffset });
+    },
+    [haptics, undoAction, getName, bottomOffset],
+  );
 
-  const replan = useAction(async () => {
+  const { run: replan } = useAction(async () => {
     setSheet(null);
     confirmAction(await storeReplan());
   });
 
-  const finishMatch = useAction(async (action: LiveAction) => {
+  const { run: finishMatch } = useAction(async (action: LiveAction) => {
     await storeAction(action);
     haptics.play('event');
     navigation.replace('PostMatch', { fixtureId: fixture.id });
   });
 
-  return {
-    sheet,
-    openSheet(nextSheet) {
-      // A toast is drawn above a sheet and would cover some of its players.
-      hideToast();
-      setSheet(nextSheet);
-    },
-    closeSheet: () => setSheet(null),
-    performAction(action) {
-      setSheet(null);
-      if (action.type === 'endHalf' && action.isMatchOver) finishMatch.run(action);
-      else storeAction(action).then(confirmAction, showErrorToast);
-    },
-    replan: replan.run,
-    undoAction: undo.run,
-  };
+  const controls = useMemo<MatchControls>(
+    () => ({
+      openSheet(nextSheet) {
+        // A toast is drawn above a sheet and would cover some of its players.
+        hideToast();
+        setSheet(nextSheet);
+      },
+      closeSheet: () => setSheet(null),
+      performAction(action) {
+        setSheet(null);
+        if (action.type === 'endHalf' && action.isMatchOver) finishMatch(action);
+        else storeAction(action).then(confirmAction, showErrorToast);
+      },
+      replan,
+      undoAction,
+    }),
+    [storeAction, confirmAction, finishMatch, replan, undoAction],
+  );
+
+  return { sheet, controls };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { getKeeperSlotIndex, isKeeperMissing } from '@/engine/match/lineup';
-import type { MatchProps } from '../useMatchControls';
+import type { MatchProps, MatchSheet } from '../useMatchControls';
 import { ArrivalSheet, InjurySheet, ReplacementSheet } from './AvailabilitySheets';
 import { ClockSheet, EndHalfSheet } from './ClockSheets';
 import { AssistSheet, CardSheet, GoalSheet, PenaltySheet } from './EventSheets';
@@ -31,7 +31,7 @@ const MATCH_SHEETS = {
 const PLAYER_SHEETS = { player: PlayerSheet, swap: SwapSheet, replacement: ReplacementSheet, sinBin: SinBinSheet };
 
 /** Renders the sheet that is open, and asks who goes in goal whenever the goal is left empty. */
-export function OpenSheet(props: MatchProps): ReactElement | null {
+export function OpenSheet({ sheet, ...props }: MatchProps & { sheet: MatchSheet | null }): ReactElement | null {
   const { match, controls } = props;
   const needsKeeper = isKeeperMissing(match.state);
   const askForKeeper = useEffectEvent(() =>
@@ -41,7 +41,6 @@ export function OpenSheet(props: MatchProps): ReactElement | null {
     if (needsKeeper) askForKeeper();
   }, [needsKeeper]);
 
-  const { sheet } = controls;
   if (!sheet) return null;
   if (sheet.type === 'emptySlot') return <EmptySlotSheet {...props} slotIndex={sheet.slotIndex} />;
   if ('playerId' in sheet) {
