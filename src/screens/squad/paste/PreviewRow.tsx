@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Badge, FormTextField, IconButton, Text, Touchable } from '@/components/ui';
@@ -13,10 +13,15 @@ interface PreviewRowProps {
   form: PreviewForm;
   index: number;
   teammates: readonly Player[];
-  onRemove(): void;
+  onRemove(index: number): void;
 }
 
-export function PreviewRow({ form, index, teammates, onRemove }: PreviewRowProps): ReactElement {
+export const PreviewRow = memo(function PreviewRow({
+  form,
+  index,
+  teammates,
+  onRemove,
+}: PreviewRowProps): ReactElement {
   const { control } = form;
   const [isEditingPositions, setIsEditingPositions] = useState(false);
   const positions = useWatch({ control, name: `rows.${index}.positions` }) ?? [];
@@ -59,7 +64,13 @@ export function PreviewRow({ form, index, teammates, onRemove }: PreviewRowProps
         >
           <Badge label={`${positions[0] ?? 'Any'}${positions.length > 1 ? '+' : ''}`} tone={positions[0]} />
         </Touchable>
-        <IconButton icon={X} label={`Remove ${rowLabel}`} surface="none" colour="textSecondary" onPress={onRemove} />
+        <IconButton
+          icon={X}
+          label={`Remove ${rowLabel}`}
+          surface="none"
+          colour="textSecondary"
+          onPress={() => onRemove(index)}
+        />
       </View>
       {isEditingPositions && (
         <Controller
@@ -80,7 +91,7 @@ export function PreviewRow({ form, index, teammates, onRemove }: PreviewRowProps
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },

@@ -89,7 +89,7 @@ export function SquadPreview({ result, teammates, onSave, onEditText }: SquadPre
       {fields.length > 0 && (
         <Section title="Number, name and position">
           {fields.map((field, index) => (
-            <PreviewRow key={field.id} form={form} index={index} teammates={teammates} onRemove={() => remove(index)} />
+            <PreviewRow key={field.id} form={form} index={index} teammates={teammates} onRemove={remove} />
           ))}
         </Section>
       )}
