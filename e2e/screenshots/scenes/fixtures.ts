@@ -36,7 +36,7 @@ function waitForText(text: string): Step {
 }
 
 function waitForButton(name: string): Step {
-  return (page) => page.getByRole('button', { name }).waitFor();
+  return (page) => page.getByRole('button', { name }).first().waitFor();
 }
 
 function tapRotaCell(content: string): Step {

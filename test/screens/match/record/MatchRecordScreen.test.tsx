@@ -168,3 +168,13 @@ test('an unedited sheet closes without a question', async () => {
   await app.pressControl('Close');
   expect(screen.queryByText('Edit event')).toBeNull();
 });
+
+test('a new goal lists the players for its assist on request', async () => {
+  const app = await openRecord();
+  await app.pressControl('Add event');
+  await app.chooseOption('Scorer', 'Chloe');
+  await app.pressControl('Assist: Add');
+  await app.chooseOption('Assist', 'Finn');
+  await app.pressControl('Save event');
+  expect(await screen.findByRole('button', { name: 'Chloe, Goal · Assist: Finn' })).toBeVisible();
+});

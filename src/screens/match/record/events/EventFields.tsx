@@ -47,7 +47,7 @@ const TEXTS_BY_TYPE: Partial<Record<MatchEventType, Partial<Record<ChoiceField, 
 
 interface EventFieldsProps {
   control: Control<EventInput, unknown, EventDraft>;
-  /** The event as it was opened. A field that already had a value shows only that value at first. */
+  /** The event as it was opened. The assist, and a field that already had a value, show only that value at first. */
   draft: EventDraft;
   record: MatchRecord;
   getName: GetPlayerName;
@@ -90,8 +90,8 @@ export function EventFields({ control, draft, record, getName }: EventFieldsProp
               options={options}
               value={field.value}
               onChange={field.onChange}
-              isShownAtFirst={() => draft[name] === null}
-              expandLabel="Edit"
+              isShownAtFirst={() => draft[name] === null && name !== 'assistPlayerId'}
+expandLabel={field.value === null ? 'Add' : 'Edit'}
             />
           </Field>
         )}
