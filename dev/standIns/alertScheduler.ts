@@ -15,10 +15,10 @@ export function createPreviewAlertScheduler(namespace: string, clock: Clock, opt
     exactAlarms: options.exactAlarms === 'granted',
   };
   const tapListeners = new Set<(fixtureId: string) => void>();
-  let areMatchAlertsSuppressed = false;
 
   function presentAlert({ title, body, fixtureId }: ScheduledAlert): void {
-    if (permissions.notifications !== 'granted' || (fixtureId && areMatchAlertsSuppressed)) return;
+    // As on a phone, the app announces a match alert itself while it is visible.
+    if (permissions.notifications !== 'granted' || (fixtureId && !document.hidden)) return;
     const onPress = () => fixtureId && tapListeners.forEach((listener) => listener(fixtureId));
     showSystemBanner({ kind: 'notification', title, body, onPress });
   }
@@ -54,9 +54,6 @@ export function createPreviewAlertScheduler(namespace: string, clock: Clock, opt
     },
     scheduleAlert: async (alert) => pendingAlerts.write([...listOtherAlerts(alert.id), alert]),
     cancelAlert: async (alertId) => pendingAlerts.write(listOtherAlerts(alertId)),
-    setMatchAlertsSuppressed(isSuppressed) {
-      areMatchAlertsSuppressed = isSuppressed;
-    },
     subscribeToAlertTaps(listener) {
       tapListeners.add(listener);
       return () => void tapListeners.delete(listener);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { PITCH_COLOURS, radius } from '@/theme';
+import { PITCH_COLOURS, radius, spacing } from '@/theme';
 
 const STRIPE_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7];
 
@@ -9,12 +9,14 @@ interface PitchProps {
   style?: StyleProp<ViewStyle>;
   /** The height of one marker. Slots at y = 0 and y = 1 stay this far inside the pitch, halved. */
   markerHeight: number;
+  /** The space above the first line of markers and below the last. */
+  padding?: number;
   /** `PitchSlot`s. */
   children: ReactNode;
 }
 
 /** The team's own half, with its goal at the bottom. */
-export function Pitch({ style, markerHeight, children }: PitchProps): ReactElement {
+export function Pitch({ style, markerHeight, padding = spacing.sm, children }: PitchProps): ReactElement {
   return (
     <View style={[styles.pitch, style]}>
       <View aria-hidden style={styles.markings}>
@@ -26,7 +28,7 @@ export function Pitch({ style, markerHeight, children }: PitchProps): ReactEleme
           <View style={styles.penaltyArea} />
         </View>
       </View>
-      <View style={[styles.slots, { marginVertical: markerHeight / 2 + 8 }]}>{children}</View>
+      <View style={[styles.slots, { marginVertical: markerHeight / 2 + padding }]}>{children}</View>
     </View>
   );
 }

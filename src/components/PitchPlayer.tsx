@@ -6,6 +6,7 @@ import type { Player, Position } from '@/types/player';
 import { Text } from './ui';
 
 export const PITCH_PLAYER_HEIGHT = 52;
+export const SMALL_PITCH_PLAYER_HEIGHT = 44;
 
 interface PitchPlayerProps {
   player: Pick<Player, 'name' | 'number'>;
@@ -16,6 +17,7 @@ interface PitchPlayerProps {
   /** Overlaps the top right of the disc, such as an arrow or a card. */
   badge?: ReactNode;
   isSelected?: boolean;
+  isSmall?: boolean;
 }
 
 /** A player's marker on the `Pitch`. */
@@ -26,11 +28,19 @@ export function PitchPlayer({
   caption,
   badge,
   isSelected,
+  isSmall,
 }: PitchPlayerProps): ReactElement {
   return (
     <View style={styles.marker}>
-      <View style={[styles.disc, { backgroundColor: PITCH_COLOURS[position] }, isSelected && styles.selectedDisc]}>
-        <Text variant="figure" isCompact style={styles.number}>
+      <View
+        style={[
+          styles.disc,
+          isSmall && styles.smallDisc,
+          { backgroundColor: PITCH_COLOURS[position] },
+          isSelected && styles.selectedDisc,
+        ]}
+      >
+        <Text variant={isSmall ? 'figureSmall' : 'figure'} isCompact style={styles.number}>
           {player.number ?? getInitials(player.name, 2)}
         </Text>
         {badge ? <View style={styles.badge}>{badge}</View> : null}
@@ -48,6 +58,7 @@ export function PitchPlayer({
 const styles = StyleSheet.create({
   marker: { alignSelf: 'stretch', alignItems: 'center' },
   disc: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  smallDisc: { width: 28, height: 28 },
   selectedDisc: { borderWidth: 3, borderColor: PITCH_COLOURS.text },
   number: { color: PITCH_COLOURS.onMarker },
   badge: { position: 'absolute', top: -4, right: -10 },

@@ -47,11 +47,9 @@ export interface AlertScheduler {
   requestExactAlarmPermission(): Promise<void>;
   openNotificationSettings(): Promise<void>;
   listPendingAlerts(): Promise<ScheduledAlert[]>;
-  /** Replaces a pending alert with the same id. */
+  /** Replaces a pending alert with the same id. While the app is active, a match alert only plays its sound. */
   scheduleAlert(alert: ScheduledAlert): Promise<void>;
   cancelAlert(alertId: string): Promise<void>;
-  /** While true, a match alert that fires in the foreground is not presented, because the live screen announces it. */
-  setMatchAlertsSuppressed(isSuppressed: boolean): void;
   /** Calls `listener` for each tapped match alert, including one that launched the app. Returns the unsubscribe function. */
   subscribeToAlertTaps(listener: (fixtureId: string) => void): () => void;
 }

@@ -12,7 +12,6 @@ export interface FakeAlertScheduler extends AlertScheduler {
   /** Every `scheduleAlert` argument, in call order. */
   scheduledAlerts: ScheduledAlert[];
   cancelledAlertIds: string[];
-  areMatchAlertsSuppressed: boolean;
   /** Both lists are ordered by `fireAt`. */
   getPendingAlerts(): ScheduledAlert[];
   getFiredAlerts(): ScheduledAlert[];
@@ -37,7 +36,6 @@ export function createFakeAlertScheduler(clock: Clock): FakeAlertScheduler {
     openedPrompts: [],
     scheduledAlerts: [],
     cancelledAlertIds: [],
-    areMatchAlertsSuppressed: false,
     getPendingAlerts: () => acceptedAlerts.filter(isPending),
     getFiredAlerts: () => acceptedAlerts.filter((alert) => !isPending(alert)),
     tapAlert(fixtureId) {
@@ -68,9 +66,6 @@ export function createFakeAlertScheduler(clock: Clock): FakeAlertScheduler {
     async cancelAlert(alertId) {
       scheduler.cancelledAlertIds.push(alertId);
       removePendingAlert(alertId);
-    },
-    setMatchAlertsSuppressed(isSuppressed) {
-      scheduler.areMatchAlertsSuppressed = isSuppressed;
     },
     subscribeToAlertTaps(listener) {
       tapListeners.add(listener);

@@ -15,6 +15,8 @@ export interface ButtonProps {
   icon?: LucideIcon;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Limits the system font scale, for a button inside fixed geometry. */
+  isCompact?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -41,7 +43,13 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {isBusy && <ActivityIndicator aria-hidden color={colours[colour]} />}
       {!isBusy && icon && <Icon icon={icon} size={size === 'small' ? 16 : 20} colour={colour} />}
-      <Text variant={size === 'small' ? 'bodyStrong' : 'heading'} colour={colour} align="center" style={styles.label}>
+      <Text
+        variant={size === 'small' ? 'bodyStrong' : 'heading'}
+        colour={colour}
+        align="center"
+        isCompact={props.isCompact}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -13,13 +13,18 @@ interface ToastRequest {
   tone?: keyof typeof NOTICE_ICONS;
   action?: LabelledAction;
   position?: 'top' | 'bottom';
-  /** The distance from the screen's bottom edge, where the default would cover a control. */
-  bottomOffset?: number;
 }
 
 /** Clears the tab bar, and a footer with one button. */
 const BOTTOM_OFFSET = 88;
 const VISIBLE_MILLISECONDS = { short: 2500, long: 5000 };
+
+let screenBottomOffset: number | undefined;
+
+/** Places every later toast `offset` above the bottom edge, for a screen with a tall footer; `undefined` resets it. */
+export function setToastBottomOffset(offset: number | undefined): void {
+  screenBottomOffset = offset;
+}
 
 export function showToast(request: ToastRequest): void {
   const isLong = request.action !== undefined || request.tone === 'danger';
@@ -28,7 +33,7 @@ export function showToast(request: ToastRequest): void {
     type: 'message',
     position: request.position ?? 'bottom',
     visibilityTime: VISIBLE_MILLISECONDS[isLong ? 'long' : 'short'],
-    ...(request.bottomOffset !== undefined && { bottomOffset: request.bottomOffset }),
+    bottomOffset: screenBottomOffset,
     props: request,
   });
 }

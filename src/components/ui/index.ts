@@ -23,6 +23,6 @@ export { EmptyState, PendingState } from './States';
 export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { hideToast, showToast, ToastHost } from './Toast';
+export { hideToast, setToastBottomOffset, showToast, ToastHost } from './Toast';
 export { CheckboxRow, CheckMark, RadioRow, SwitchRow } from './ToggleRows';
 export { Touchable } from './Touchable';

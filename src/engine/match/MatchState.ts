@@ -20,10 +20,7 @@ export interface PlannedChange {
 }
 
 /** A planned change that took effect by itself. */
-export interface AutomaticChange {
-  plannedChange: PlannedChange;
-  /** Later than the planned minute if a half ended before the change was due. */
-  minute: number;
+export interface AutomaticChange extends PlannedChange {
   previousLineup: Lineup;
   /** The `sequence` of each event that it recorded. */
   eventSequences: readonly number[];

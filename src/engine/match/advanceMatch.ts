@@ -14,13 +14,10 @@ export function updateHistory(state: MatchState): MatchState {
   return { ...state, history: [...state.history.filter(({ minute }) => minute < entry.minute), entry] };
 }
 
-/**
- * Applies what is due at the state's clock reading. Timers go first, so that a change can field a player who has just
- * arrived. Several changes are due only after a half ended early, and then only the latest happens.
- */
+/** Applies what is due at `state.clockMs`. Timers go first, so that a change can field a player who has just arrived. */
 export function applyDueItems(state: MatchState): MatchState {
   const nextState = state.timers.filter((timer) => timer.dueMs <= state.clockMs).reduce(applyTimer, state);
-  const dueChange = state.pendingChanges.filter((change) => change.minute * MINUTE_MS <= state.clockMs).at(-1);
+  const dueChange = state.pendingChanges.find((change) => change.minute * MINUTE_MS <= state.clockMs);
   return updateHistory(dueChange ? applyAutomaticChange(nextState, dueChange) : nextState);
 }
 

@@ -7,6 +7,7 @@ import { getSlotPosition, isPowerPlay, toAssignments } from './lineup';
 import { getHalfEndMs, getMatchMinute, MINUTE_MS } from './matchClock';
 import { getPlayedHalfMinutes } from './matchResult';
 import type { HistoryEntry, MatchState } from './MatchState';
+import { canRevertBreakChange } from './plannedChanges';
 
 type ElapsedRange = MinuteRange & Omit<HistoryEntry, 'minute'>;
 
@@ -60,8 +61,8 @@ export function buildReplanInput(baseInput: RotaInput, state: MatchState): RotaI
   const elapsedRanges = listElapsedRanges(state);
   const extraSlotIndex = setup.slotPositions.length;
   const extraSlot = { slotIndex: extraSlotIndex, position: getSlotPosition(setup, extraSlotIndex) };
-  // In added time the next change is the one at the break, so the lineup is free from `fromMinute`.
-  const isAddedTime = state.clockMs >= getHalfEndMs(state);
+  // In added time and during a break, the next change is the break's own, so the lineup is free from `fromMinute`.
+  const isLineupFree = state.clockMs >= getHalfEndMs(state) || canRevertBreakChange(state);
 
   return {
     ...baseInput,
@@ -87,7 +88,7 @@ export function buildReplanInput(baseInput: RotaInput, state: MatchState): RotaI
         endMinute: range.endMinute,
         assignments: toAssignments(setup, range.lineup),
       })),
-      lineup: isAddedTime ? [] : toAssignments(setup, state.lineup),
+      lineup: isLineupFree ? [] : toAssignments(setup, state.lineup),
     },
   };
 }

@@ -2,7 +2,7 @@ import type { LiveActionOf } from '@/types/liveAction';
 import { advanceMatch, applyDueItems } from './advanceMatch';
 import { getCreditedMs, getHalfEndMs, getHalfMinutesPlayed, getMatchMinute, isLastHalf } from './matchClock';
 import type { MatchPhase, MatchState } from './MatchState';
-import { revertAutomaticChanges } from './plannedChanges';
+import { revertAutomaticChanges, revertBreakChange, scheduleBreakChange } from './plannedChanges';
 
 export function setPhase(state: MatchState, phase: MatchPhase, occurredAt: number): MatchState {
   return { ...state, phase, clockAnchor: { occurredAt, clockMs: state.clockMs } };
@@ -23,16 +23,18 @@ export function endHalf(
 ): MatchState {
   const minuteCount = isFullyCredited ? state.setup.halfLength : getHalfMinutesPlayed(state);
   const playedHalfMinutes = [...state.playedHalfMinutes, minuteCount];
-  if (isMatchOver || isLastHalf(state)) return { ...state, playedHalfMinutes, phase: 'fullTime' };
+  // A match that is abandoned during a break never made that break's change.
+  if (isMatchOver || isLastHalf(state)) return { ...revertBreakChange(state), playedHalfMinutes, phase: 'fullTime' };
 
   const halfEndMs = getHalfEndMs(state);
-  return applyDueItems({
+  const breakState: MatchState = {
     ...shiftSinBins(state, halfEndMs - getCreditedMs(state)),
     playedHalfMinutes,
     phase: 'break',
     halfIndex: state.halfIndex + 1,
     clockMs: halfEndMs,
-  });
+  };
+  return applyDueItems(scheduleBreakChange(breakState));
 }
 
 /** Forwards, planned changes take effect at their minutes. Backwards, those that are no longer due are reverted. */

@@ -1,5 +1,6 @@
 import { compact, difference } from 'es-toolkit';
 import { getLineupChange, type LineupChange } from '@/engine/rota/changes';
+import type { LiveAction } from '@/types/liveAction';
 import type { Position } from '@/types/player';
 import type { Assignment } from '@/types/rota';
 import type { Lineup, MatchSetup, MatchState } from './MatchState';
@@ -43,6 +44,14 @@ export function listOpenSlots({ lineup, closedSlots }: MatchState): number[] {
 
 export function listVacantSlots(state: MatchState): number[] {
   return listOpenSlots(state).filter((slotIndex) => state.lineup[slotIndex] === null);
+}
+
+/** Returns the slot to ask the coach about: an empty goal, or the slot that its new keeper left if a substitute can take it. */
+export function findSlotToFill(state: MatchState, lastAction: LiveAction | undefined): number | null {
+  const keeperSlotIndex = getKeeperSlotIndex(state);
+  if (isKeeperMissing(state)) return keeperSlotIndex;
+  const hasNewKeeper = lastAction?.type === 'movePlayer' && lastAction.slotIndex === keeperSlotIndex;
+  return hasNewKeeper && listBenchIds(state).length > 0 ? (listVacantSlots(state).at(0) ?? null) : null;
 }
 
 export function assignSlot(lineup: Lineup, slotIndex: number, playerId: string | null): Lineup {

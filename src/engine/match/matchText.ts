@@ -73,7 +73,6 @@ export function describeLoggedEvent(type: LoggedEventType, playerName: string | 
   return playerName ? `${LOGGED_EVENT_LABELS[type]}: ${playerName}` : LOGGED_EVENT_LABELS[type];
 }
 
-/** Returns the text of the confirmation and of the Undo choice for `action`. */
 export function describeAction(action: LiveAction, getName: GetPlayerName): string {
   switch (action.type) {
     case 'kickOff':
@@ -119,4 +118,11 @@ export function describeAction(action: LiveAction, getName: GetPlayerName): stri
     case 'replan':
       return 'Rest of the match re-planned';
   }
+}
+
+/** Returns the confirmation of `action`, which has led to `state`. */
+export function describeOutcome(state: MatchState, action: LiveAction, getName: GetPlayerName): string {
+  const bookedId = action.type === 'logEvent' && action.eventType === 'yellow' ? action.playerId : null;
+  if (bookedId && state.statuses[bookedId] === 'dismissed') return `Second yellow: ${getName(bookedId)} is sent off`;
+  return describeAction(action, getName);
 }

@@ -49,7 +49,7 @@ function getLastChange({ setup, automaticChanges, lineup, phase, halfIndex }: Ma
   const firstMinute = halfIndex * setup.halfLength + (phase === 'break' ? 0 : 1);
   if (!lastChange || lastChange.minute < firstMinute) return null;
   const change = compareLineups(setup, lastChange.previousLineup, lineup);
-  return change && { minute: lastChange.plannedChange.minute, change };
+  return change && { minute: lastChange.minute, change };
 }
 
 /** More time cannot help a player who is injured or dismissed, so neither is listed. */

@@ -1,4 +1,6 @@
-import { compact, difference, isEqual, range, uniq } from 'es-toolkit';
+import { compact, difference, isEqual, partition, range, uniq } from 'es-toolkit';
+import { containsMinute } from '@/engine/rota/availability';
+import { findKeeperId } from '@/engine/rota/changes';
 import type { PlannedSegment } from '@/types/rota';
 import { getKeeperId, getKeeperSlotIndex, listBenchIds, listOpenSlots, listPitchIds } from './lineup';
 import { recordLineup } from './liveEvents';
@@ -62,18 +64,13 @@ export function applyAutomaticChange(state: MatchState, plannedChange: PlannedCh
   const isOffPlan = state.isOffPlan || state.heldChange !== null;
   const nextState = recordLineup({ ...dropChangesUntil(state, plannedChange.minute), isOffPlan }, lineup);
   const eventSequences = range(state.nextEventSequence, nextState.nextEventSequence);
-  const automaticChange = {
-    plannedChange,
-    minute: getMatchMinute(state),
-    previousLineup: state.lineup,
-    eventSequences,
-  };
+  const automaticChange = { ...plannedChange, previousLineup: state.lineup, eventSequences };
   return { ...nextState, automaticChanges: [...state.automaticChanges, automaticChange] };
 }
 
 /** Returns the automatic changes from `firstMinute` onwards to the pending list, as if they had not been due. */
 export function revertAutomaticChanges(state: MatchState, firstMinute: number): MatchState {
-  const revertedChanges = state.automaticChanges.filter(({ plannedChange }) => plannedChange.minute >= firstMinute);
+  const revertedChanges = state.automaticChanges.filter((change) => change.minute >= firstMinute);
   if (revertedChanges.length === 0) return state;
   const lineup = revertedChanges[0].previousLineup;
   const revertedSequences = revertedChanges.flatMap((change) => change.eventSequences);
@@ -82,15 +79,38 @@ export function revertAutomaticChanges(state: MatchState, firstMinute: number): 
     lineup,
     history: state.history.map((entry) => (entry.minute >= revertedChanges[0].minute ? { ...entry, lineup } : entry)),
     events: state.events.filter((event) => !revertedSequences.includes(event.sequence)),
-    pendingChanges: [...revertedChanges.map((change) => change.plannedChange), ...state.pendingChanges],
+    pendingChanges: [...revertedChanges, ...state.pendingChanges],
     automaticChanges: difference(state.automaticChanges, revertedChanges),
   };
 }
 
+/** Gives the break exactly one change: the latest that is due, else the one on hold, else one that keeps the lineup. */
+export function scheduleBreakChange(state: MatchState): MatchState {
+  const minute = getMatchMinute(state);
+  const [dueChanges, laterChanges] = partition(state.pendingChanges, (change) => change.minute <= minute);
+  const { lineup } = dueChanges.at(-1) ?? state.heldChange ?? state;
+  return { ...state, pendingChanges: [{ minute, lineup }, ...laterChanges] };
+}
+
+/** Returns true during a break in which the coach has neither skipped its change nor altered the lineup. */
+export function canRevertBreakChange(state: MatchState): boolean {
+  return state.phase === 'break' && state.automaticChanges.at(-1)?.minute === getMatchMinute(state);
+}
+
+export function revertBreakChange(state: MatchState): MatchState {
+  return canRevertBreakChange(state) ? revertAutomaticChanges(state, getMatchMinute(state)) : state;
+}
+
+/** Returns who the current plan has in goal at the current minute. */
+export function getPlannedKeeperId(state: MatchState): string | null {
+  const segments = state.setup.segmentsByVersion[state.planVersion];
+  const segment = segments.find((candidate) => containsMinute(candidate, getMatchMinute(state)));
+  return findKeeperId(segment?.assignments ?? []);
+}
+
 /** Finds the change at `minute` among those that the coach can still hold, skip or make. */
 export function findChange(state: MatchState, minute: number): PlannedChange | undefined {
-  const automaticChanges = state.automaticChanges.map((change) => change.plannedChange);
-  return compact([state.heldChange, ...state.pendingChanges, ...automaticChanges]).find(
+  return compact([state.heldChange, ...state.pendingChanges, ...state.automaticChanges]).find(
     (change) => change.minute === minute,
   );
 }

@@ -1,9 +1,10 @@
 import { omit } from 'es-toolkit';
 import type { LiveActionOf } from '@/types/liveAction';
-import { assignSlot, getSlotPosition, listVacantSlots } from './lineup';
+import { assignSlot, getKeeperId, getSlotPosition, listVacantSlots } from './lineup';
 import { appendEvent, countEvents, findUnassistedGoal, recordLineup } from './liveEvents';
 import { getCreditedMs, getMatchMinute, MINUTE_MS } from './matchClock';
 import type { MatchState, MatchTimer, PlayerStatus } from './MatchState';
+import { getPlannedKeeperId } from './plannedChanges';
 
 type ReturnEventType = 'lateArrival' | 'injuryReturn' | 'sinBinReturn';
 
@@ -87,10 +88,19 @@ export function returnPlayer(state: MatchState, playerId: string, type: ReturnEv
   return appendEvent(nextState, { type, playerId, position });
 }
 
+/** A keeper whom the plan still has in goal goes back there, and the stand-in takes the slot that was closed. */
+export function endSinBin(state: MatchState, playerId: string): MatchState {
+  const standInId = getPlannedKeeperId(state) === playerId ? getKeeperId(state) : null;
+  const closedSlot = state.closedSlots.find((slot) => slot.playerId === playerId);
+  if (!standInId || !closedSlot) return returnPlayer(state, playerId, 'sinBinReturn');
+  const { lineup, closedSlots } = swapSlots(state, standInId, closedSlot.slotIndex);
+  return returnPlayer(recordLineup({ ...state, closedSlots }, lineup), playerId, 'sinBinReturn');
+}
+
 /** Neither is a deviation. After an expected arrival, the plan decides when the player goes on. */
 export function applyTimer(state: MatchState, { kind, playerId }: MatchTimer): MatchState {
   if (kind === 'lateArrival') return appendEvent(setStatus(state, playerId, 'available'), { type: kind, playerId });
-  return { ...returnPlayer(state, playerId, kind), isOffPlan: state.isOffPlan };
+  return { ...endSinBin(state, playerId), isOffPlan: state.isOffPlan };
 }
 
 /** Removes a player who was ticked but has not come, with their arrival. */

@@ -4,9 +4,10 @@ import { correctClock, endHalf, setPhase } from './clockActions';
 import { removeEvent } from './liveEvents';
 import { getClockMs, MINUTE_MS } from './matchClock';
 import type { MatchSetup, MatchState } from './MatchState';
-import { adoptPlan, holdChange, listPlannedChanges, makeChange, skipChange } from './plannedChanges';
+import { adoptPlan, holdChange, listPlannedChanges, makeChange, revertBreakChange, skipChange } from './plannedChanges';
 import {
   endPowerPlay,
+  endSinBin,
   logEvent,
   markAbsent,
   movePlayer,
@@ -76,8 +77,9 @@ function applyAction(state: MatchState, { action, occurredAt }: LiveLogEntry): M
       return recordInjury(state, action);
     case 'injuryReturn':
     case 'lateArrival':
-    case 'sinBinReturn':
       return returnPlayer(state, action.playerId, action.type);
+    case 'sinBinReturn':
+      return endSinBin(state, action.playerId);
     case 'markAbsent':
       return markAbsent(state, action.playerId);
     case 'sinBin':
@@ -87,7 +89,7 @@ function applyAction(state: MatchState, { action, occurredAt }: LiveLogEntry): M
     case 'powerPlayEnd':
       return endPowerPlay(state, action.playerId);
     case 'replan':
-      return adoptPlan(state, action.planVersion);
+      return adoptPlan(revertBreakChange(state), action.planVersion);
   }
 }
 

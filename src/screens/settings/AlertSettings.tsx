@@ -8,7 +8,7 @@ import { alertStore, TEST_ALERT_DELAY_SECONDS } from '@/store/match/alertStore';
 import { preferencesStore } from '@/store/preferencesStore';
 
 const SWITCHES = [
-  { key: 'alertSound', title: 'Sound', subtitle: 'When the phone is locked or in another app' },
+  { key: 'alertSound', title: 'Sound', subtitle: 'Your phone’s alert tone at every change' },
   { key: 'alertVibration', title: 'Vibration', subtitle: 'A long buzz at every change' },
   { key: 'getReadyAlert', title: 'Get-ready alert', subtitle: 'An extra alert a minute before each change' },
 ] as const;

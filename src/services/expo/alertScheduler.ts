@@ -55,23 +55,22 @@ function subscribeToAlertTaps(listener: (fixtureId: string) => void): () => void
   return () => subscription.remove();
 }
 
+/** While the app is active it shows a match alert and vibrates by itself, so the notification adds only its sound. */
+async function getForegroundBehaviour({
+  request,
+}: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
+  const alert = readAlert(request);
+  if (alert?.fixtureId && AppState.currentState === 'active') {
+    // With no banner, Android plays the default sound for a silent channel, so `hasSound` has to be checked here.
+    return { shouldShowBanner: false, shouldShowList: false, shouldPlaySound: alert.hasSound, shouldSetBadge: false };
+  }
+  // On Android `shouldPlaySound: false` also removes the vibration; the alert's own channel keeps it quiet.
+  return { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+}
+
 /** Also installs the handler that decides how a notification is presented in the foreground. */
 export function createAlertScheduler(clock: Clock): AlertScheduler {
-  let areMatchAlertsSuppressed = false;
-
-  Notifications.setNotificationHandler({
-    async handleNotification({ request }) {
-      const isMatchAlert = Boolean(readAlert(request)?.fixtureId);
-      const isPresented = !(isMatchAlert && areMatchAlertsSuppressed && AppState.currentState === 'active');
-      // On Android `shouldPlaySound: false` also removes the vibration; the alert's own channel keeps it quiet.
-      return {
-        shouldShowBanner: isPresented,
-        shouldShowList: isPresented,
-        shouldPlaySound: isPresented,
-        shouldSetBadge: false,
-      };
-    },
-  });
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehaviour });
 
   return {
     getPermissions,
@@ -87,9 +86,6 @@ export function createAlertScheduler(clock: Clock): AlertScheduler {
     listPendingAlerts: async () => compact((await Notifications.getAllScheduledNotificationsAsync()).map(readAlert)),
     scheduleAlert: (alert) => scheduleAlert(alert, clock),
     cancelAlert: (alertId) => Notifications.cancelScheduledNotificationAsync(alertId),
-    setMatchAlertsSuppressed(isSuppressed) {
-      areMatchAlertsSuppressed = isSuppressed;
-    },
     subscribeToAlertTaps,
   };
 }

@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import type { StoreDefinition } from '../core/StoreContext';
 import { checkKickOff, type KickOffCheck } from './loadMatch';
 import { matchStore } from './matchStore';
@@ -12,9 +13,11 @@ export const kickOffStore: StoreDefinition<KickOffState> = (store, { database, g
   loaded: null,
 
   async loadKickOff(fixtureId) {
-    await getStore(matchStore).getState().loadMatch();
-    const isLive = getStore(matchStore).getState().match?.fixture.id === fixtureId;
-    const check = isLive ? null : await database.read((connection) => checkKickOff(connection, fixtureId));
-    store.setState({ loaded: check && { fixtureId, check } });
+    const [loadError] = await attemptAsync(getStore(matchStore).getState().loadMatch);
+    if (getStore(matchStore).getState().match?.fixture.id === fixtureId) return store.setState({ loaded: null });
+    const check = await database.read((connection) => checkKickOff(connection, fixtureId));
+    // The database has just answered, so `loadError` came from the match's own rows.
+    const isUnreadable = loadError !== null && check.status === 'live';
+    store.setState({ loaded: { fixtureId, check: isUnreadable ? { status: 'unreadable' } : check } });
   },
 });

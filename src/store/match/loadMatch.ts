@@ -35,7 +35,7 @@ export interface LoadedMatch {
 export type KickOffCheck =
   | { status: 'ready'; match: LoadedMatch; action: LiveActionOf<'kickOff'> }
   | { status: 'otherMatchLive'; liveFixture: Fixture }
-  | { status: 'deleted' | 'live' | 'played' | 'noRota' | 'outOfDate' };
+  | { status: 'deleted' | 'live' | 'unreadable' | 'played' | 'noRota' | 'outOfDate' };
 
 async function loadSetup(connection: SqlConnection, fixture: Fixture): Promise<MatchSetup> {
   return {

@@ -18,7 +18,7 @@ export interface MatchMonitorState {
   startMonitor(): () => void;
 }
 
-/** The scheduler suppresses a notification only while the app is active, so `inactive` counts as the background. */
+/** The scheduler hides a notification only while the app is active, so `inactive` counts as the background. */
 function isBackgroundStatus(status: typeof AppState.currentState): boolean {
   return status === 'background' || status === 'inactive';
 }
@@ -26,7 +26,6 @@ function isBackgroundStatus(status: typeof AppState.currentState): boolean {
 export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { services, revisionStore, getStore }) => {
   const getMatchState = getStore(matchStore).getState;
   const getAlertState = getStore(alertStore).getState;
-  const isVibrationOn = () => getStore(preferencesStore).getState().preferences.alertVibration;
   let isInBackground = false;
   let dueAlerts: MatchAlert[] = [];
   let tickTimer: ReturnType<typeof setInterval> | undefined;
@@ -38,7 +37,7 @@ export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { s
     const alert = firedAlerts.at(-1);
     const { match } = getMatchState();
     if (!alert || !match || isInBackground) return;
-    if (isVibrationOn()) services.haptics.play('alert');
+    if (getStore(preferencesStore).getState().preferences.alertVibration) services.haptics.play('alert');
     store.setState({ announcement: { ...alert, fixtureId: match.fixture.id } });
   }
 
@@ -54,8 +53,6 @@ export const matchMonitorStore: StoreDefinition<MatchMonitorState> = (store, { s
   function syncWithMatch(): void {
     announceDueAlerts();
     dueAlerts = getAlertState().listDueAlerts();
-    // The app cannot play a sound itself, so with vibration off the notification alerts in the foreground too.
-    services.alerts.setMatchAlertsSuppressed(isVibrationOn());
     void getAlertState().reconcileAlerts();
     clearInterval(tickTimer);
     if (getMatchState().match && !isInBackground) tickTimer = setInterval(updateClock, TICK_INTERVAL_MS);

@@ -7,7 +7,7 @@ import { createTaskQueue } from '@/utils/createTaskQueue';
 import type { StoreDefinition } from '../core/StoreContext';
 import { tournamentStore } from '../tournament/tournamentStore';
 import { loadLiveMatch, type LoadedMatch } from './loadMatch';
-import { appendAction, replanMatch, shiftTimestamps, startMatch, truncateMatch } from './writeMatch';
+import { appendAction, deleteLiveLog, replanMatch, shiftTimestamps, startMatch, truncateMatch } from './writeMatch';
 
 /** A smaller step back is an ordinary time synchronisation. */
 const CLOCK_STEP_TOLERANCE_MS = 2 * SECOND_MS;
@@ -31,6 +31,8 @@ export interface LiveMatchState {
   undoAction(sequence: number): Promise<void>;
   /** Returns the fixture to its state before kick-off. */
   discardMatch(): Promise<void>;
+  /** Does the same for a live fixture whose log cannot be replayed. */
+  discardUnreadableMatch(fixtureId: string): Promise<void>;
 }
 
 type MatchWrite = (connection: SqlConnection, match: LoadedMatch, now: number) => Promise<LoadedMatch | null>;
@@ -144,5 +146,8 @@ export const matchStore: StoreDefinition<LiveMatchState> = (store, { database, s
     async discardMatch() {
       await changeMatch((connection, match) => truncateMatch(connection, match, 0));
     },
+
+    discardUnreadableMatch: (fixtureId) =>
+      enqueueTask(() => commitMatch((connection) => deleteLiveLog(connection, fixtureId))),
   };
 };

@@ -1,9 +1,10 @@
 import { upsertAvailability } from '@/database/queries/availability';
-import { upsertFixtures } from '@/database/queries/fixtures';
+import { selectFixture, upsertFixtures } from '@/database/queries/fixtures';
 import { truncateLiveLog, upsertLiveLogEntries } from '@/database/queries/liveLogEntries';
 import { upsertMatchEvents } from '@/database/queries/matchEvents';
 import { upsertPlayerMatches } from '@/database/queries/playerMatches';
 import { deleteSegmentsAfterVersion } from '@/database/queries/replannedSegments';
+import { selectRota } from '@/database/queries/rotas';
 import { upsertRotaSegments } from '@/database/queries/rotaSegments';
 import type { SqlConnection } from '@/database/SqlConnection';
 import { buildReplanInput } from '@/engine/match/buildReplanInput';
@@ -24,6 +25,8 @@ import { checkKickOff, loadLiveMatch, type KickOffCheck, type LoadedMatch } from
 
 export const KICK_OFF_REFUSALS: Record<Exclude<KickOffCheck['status'], 'ready' | 'live'>, string> = {
   deleted: 'This match has been deleted.',
+  unreadable:
+    'What was logged in this match can’t be read. Discard it, then kick off again or enter the result. Your other matches are safe.',
   played: 'This match has already been played.',
   otherMatchLive: 'Another match is still live. Finish it before you start this one.',
   noRota: 'Plan a rota before you start the match.',
@@ -139,6 +142,16 @@ export async function truncateMatch(
   await saveAvailability(connection, match, loggedState);
   if (log.length > 0) return { ...match, log, loggedState };
   await upsertFixtures(connection, [{ ...match.fixture, status: 'planned' }]);
+  return null;
+}
+
+/** Returns a live fixture to before kick-off without replaying its log, so its availability stays as last saved. */
+export async function deleteLiveLog(connection: SqlConnection, fixtureId: string): Promise<null> {
+  const fixture = await selectFixture(connection, fixtureId);
+  const rota = await selectRota(connection, fixtureId);
+  await truncateLiveLog(connection, fixtureId, 0);
+  await deleteSegmentsAfterVersion(connection, fixtureId, rota?.version ?? 0);
+  await upsertFixtures(connection, [{ ...fixture, status: rota ? 'planned' : 'scheduled' }]);
   return null;
 }
 

@@ -94,14 +94,14 @@ test('applies the sound preference to the pending alerts', async () => {
   expect(driver.services.alerts.getPendingAlerts().map((alert) => alert.hasSound)).toEqual(Array(5).fill(false));
 });
 
-test('leaves a foreground alert to the notification when vibration is off', async () => {
+test('does not vibrate in the foreground when vibration is off', async () => {
   const driver = await startMatch();
   await updatePreferences(driver, { alertVibration: false });
   await driver.advanceClock(5);
-  expect([driver.services.haptics.playedKinds, driver.services.alerts.areMatchAlertsSuppressed]).toEqual([[], false]);
+  expect(driver.services.haptics.playedKinds).toEqual([]);
 });
 
-test('does not buzz for changes that passed while the app was closed', async () => {
+test('does not vibrate for changes that passed while the app was closed', async () => {
   const driver = await startMatch();
   await driver.restartApp(17);
   expect(driver.services.haptics.playedKinds).toEqual([]);

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { getKeeperId, isKeeperMissing } from '@/engine/match/lineup';
 import { buildPlannedMatch } from '../../builders/plannedMatch';
 import { AMARA, BEN, CHLOE, DEV, FINN, ISAAC, JUDE, KAI, LEO, playToFullTime, startMatch } from './matchDriver';
@@ -66,6 +67,63 @@ describe('planned changes', () => {
     await playToFullTime(driver);
     const { players } = await driver.loadRecord();
     expect([players[KAI].started, players[BEN].started]).toEqual([true, false]);
+  });
+});
+
+describe('breaks', () => {
+  const NO_LATER_CHANGE_MINUTES = [25, 30, 35, 40, 45];
+
+  test('lets a re-plan during the break field a player who has just arrived', async () => {
+    const seed = buildPlannedMatch({ unchangedMinutes: NO_LATER_CHANGE_MINUTES });
+    const rotaSettings = seed.rotaSettings?.map((settings) => ({ ...settings, changeEvery: 25 }));
+    const driver = await startMatch({ ...seed, rotaSettings });
+    await driver.advanceClock(25);
+    await driver.endHalf();
+    await driver.performAction({ type: 'lateArrival', playerId: LEO });
+    await driver.replan();
+    expect(driver.getPitchIds()).toContain(LEO);
+  });
+
+  test('records a re-planned half-time change once, against the lineup that ended the half', async () => {
+    const driver = await startMatch();
+    await driver.advanceClock(25);
+    const previousIds = driver.getPitchIds();
+    await driver.endHalf();
+    await driver.performAction({ type: 'lateArrival', playerId: LEO });
+    await driver.replan();
+    const substitutions = driver.getMatch().state.events.filter(({ type, minute }) => type === 'sub' && minute === 25);
+    expect(substitutions.map((event) => event.playerId)).toEqual(difference(driver.getPitchIds(), previousIds));
+  });
+
+  test.each([
+    { type: 'movePlayer', playerId: BEN, slotIndex: 1 },
+    { type: 'skipChange', changeMinute: 25 },
+  ] as const)('keeps the lineup through a re-plan after $type during the break', async (action) => {
+    const driver = await startMatch();
+    await driver.advanceClock(25);
+    await driver.endHalf();
+    await driver.performAction(action);
+    const pitchIds = driver.getPitchIds();
+    await driver.replan();
+    expect(driver.getPitchIds()).toEqual(pitchIds);
+  });
+
+  test('makes a change that is still on hold at a break with no change of its own', async () => {
+    const driver = await startMatch(buildPlannedMatch({ unchangedMinutes: NO_LATER_CHANGE_MINUTES }));
+    await driver.advanceClock(20);
+    const plannedIds = driver.getPitchIds();
+    await driver.performAction({ type: 'holdChange', changeMinute: 20 });
+    await driver.advanceClock(5);
+    await driver.endHalf();
+    expect(driver.getPitchIds()).toEqual(plannedIds);
+  });
+
+  test('records no half-time change for a match abandoned during the break', async () => {
+    const driver = await startMatch();
+    await driver.advanceClock(25);
+    await driver.endHalf();
+    await driver.endHalf({ isFullyCredited: false, isMatchOver: true });
+    expect((await driver.loadRecord()).events.filter((event) => event.minute === 25)).toEqual([]);
   });
 });
 
@@ -142,6 +200,15 @@ describe('sin bin and power play', () => {
     expect(driver.getPitchIds()).toHaveLength(6);
     await driver.advanceClock(0, 1);
     expect(driver.getPitchIds()).toContain(FINN);
+  });
+
+  test('puts a keeper back in goal after a sin bin', async () => {
+    const driver = await startMatch();
+    await driver.performAction({ type: 'sinBin', playerId: AMARA, minuteCount: 8 });
+    await driver.performAction({ type: 'movePlayer', playerId: FINN, slotIndex: 0 });
+    await playToFullTime(driver);
+    const { players } = await driver.loadRecord();
+    expect([players[AMARA].keeperMinutes, players[FINN].keeperMinutes]).toEqual([42, 8]);
   });
 
   test('carries the rest of a sin bin into the second half after an early end', async () => {

@@ -14,7 +14,7 @@ import { matchStore, showMatch } from '@/store/match/matchStore';
 import { spacing } from '@/theme';
 import { getFormatLabel } from '@/utils/labels';
 import { Bench } from './Bench';
-import { FirstChangeCard } from './ChangeCard';
+import { CountdownCard } from './ChangeCard';
 import { LivePitch } from './LivePitch';
 
 const PLANNING_ROUTES: readonly string[] = ['RotaSettings', 'RotaPreview'];
@@ -66,7 +66,7 @@ export function BeforeKickOff({ loadedMatch }: { loadedMatch: LoadedMatch }): Re
         <Section title="Bench">
           <Bench match={match} />
         </Section>
-        <FirstChangeCard match={match} />
+        <CountdownCard match={match} />
       </View>
     </StackScreen>
   );

@@ -29,6 +29,7 @@ export function ChangeButtons({ controls, changeMinute, types }: ChangeButtonsPr
           label={CHANGE_ACTION_LABELS[type]}
           variant={type === 'makeChange' ? 'primary' : 'secondary'}
           size="small"
+          isCompact
           onPress={() => controls.performAction({ type, changeMinute })}
           style={styles.button}
         />
@@ -97,8 +98,8 @@ function CountdownContent({ match }: { match: ShownMatch }): ReactNode {
   );
 }
 
-/** The next change before kick-off, when there is nothing to act on. */
-export function FirstChangeCard({ match }: { match: ShownMatch }): ReactElement {
+/** The countdown with nothing to act on: before kick-off, or with no change left in the half. */
+export function CountdownCard({ match }: { match: ShownMatch }): ReactElement {
   return (
     <View style={useStyles().card}>
       <CountdownContent match={match} />
@@ -122,7 +123,7 @@ export function ChangeCard(props: MatchProps): ReactElement {
     const title = `Change now · ${lastChange.minute}′`;
     return <ActiveCard {...props} title={title} shownChange={lastChange} types={['skipChange', 'holdChange']} />;
   }
-  if (!nextChange && !lastChange) return <FirstChangeCard match={props.match} />;
+  if (!nextChange && !lastChange) return <CountdownCard match={props.match} />;
   return (
     <Touchable
       accessibilityHint="Make, hold or skip the change"
@@ -139,17 +140,17 @@ const useStyles = createStylesHook(({ colours, scheme }) => ({
   card: {
     paddingHorizontal: 14,
     paddingTop: spacing.xxs,
-    paddingBottom: 10,
+    paddingBottom: spacing.sm,
     borderRadius: radius.md,
     borderWidth: 1.5,
     borderColor: 'transparent',
     backgroundColor: scheme === 'dark' ? colours.raised : colours.card,
   },
   activeCard: { paddingTop: 6, paddingBottom: 6, borderColor: colours.warning, backgroundColor: colours.card },
-  activeRows: { justifyContent: 'center', paddingTop: spacing.xs },
+  activeRows: { justifyContent: 'center', paddingTop: spacing.xxs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  bar: { marginBottom: spacing.sm },
+  bar: { marginBottom: 6 },
   buttons: { flexDirection: 'row', gap: 6 },
   button: { flexGrow: 1 },
 }));

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text } from '@/components/ui';
 import type { LineupChange } from '@/engine/rota/changes';
 import type { GetPlayerName } from '@/engine/rota/types';
@@ -10,13 +10,11 @@ import { spacing } from '@/theme';
 
 const MAX_FULL_ROW_COUNT = 3;
 const MAX_DENSE_COUNT = 6;
-/** On a narrower phone two columns would cut most names short. */
-const MIN_DENSE_WIDTH = 360;
 
 interface ChangeRowsProps {
   change: LineupChange;
   getName: GetPlayerName;
-  /** Limits the height: a large change gets two columns, and a very large one is cut short. */
+  /** Limits the height: a large change has two pairs a row where the names fit, and a very large one is cut short. */
   isLimited?: boolean;
 }
 
@@ -30,11 +28,11 @@ interface PlayerNameProps {
 function PlayerName({ direction, name, isDense, lineCount }: PlayerNameProps): ReactElement {
   const isOn = direction === 'on';
   return (
-    <View style={[styles.name, isDense && styles.denseName]}>
+    <View style={[styles.name, isDense ? styles.denseName : styles.fullName]}>
       {name && <Icon icon={isOn ? ArrowUp : ArrowDown} size={isDense ? 14 : 18} colour={isOn ? 'success' : 'danger'} />}
       <Text
         aria-label={name ? `${name} ${direction}` : undefined}
-        variant={isDense ? 'bodyStrong' : 'heading'}
+        variant={isDense ? 'captionStrong' : 'heading'}
         numberOfLines={lineCount}
         isCompact
         style={styles.text}
@@ -46,8 +44,7 @@ function PlayerName({ direction, name, isDense, lineCount }: PlayerNameProps): R
 }
 
 export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsProps): ReactElement {
-  const hasRoomForColumns = useWindowDimensions().width >= MIN_DENSE_WIDTH;
-  const isDense = isLimited && hasRoomForColumns && change.substitutions.length > MAX_FULL_ROW_COUNT;
+  const isDense = isLimited && change.substitutions.length > MAX_FULL_ROW_COUNT;
   const hasOverflow = isLimited && change.substitutions.length > MAX_DENSE_COUNT;
   const substitutions = hasOverflow ? change.substitutions.slice(0, MAX_DENSE_COUNT - 1) : change.substitutions;
   const nameLayout = { isDense, lineCount: isLimited ? 1 : 2 };
@@ -60,7 +57,7 @@ export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsPro
   return (
     <View style={styles.rows}>
       {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
-        <View key={onPlayerId ?? offPlayerId} style={[styles.row, isDense && styles.denseRow]}>
+        <View key={onPlayerId ?? offPlayerId} style={[styles.row, isDense ? styles.denseRow : styles.fullRow]}>
           <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} {...nameLayout} />
           <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} {...nameLayout} />
           {!isDense && (
@@ -76,10 +73,10 @@ export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsPro
         </Text>
       )}
       {notes.length > 0 && (
-        <View style={[styles.row, styles.notes]}>
+        <View style={[styles.row, styles.fullRow, styles.notes]}>
           <Icon icon={Shuffle} size={14} colour="textSecondary" />
           <Text
-            variant="caption"
+            variant="small"
             colour="textSecondary"
             numberOfLines={isLimited ? 1 : undefined}
             isCompact
@@ -95,10 +92,12 @@ export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsPro
 
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xxs },
-  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  denseRow: { width: '50%', gap: spacing.xxs, paddingRight: spacing.xs },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  denseName: { gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fullRow: { width: '100%', gap: spacing.sm },
+  denseRow: { minWidth: '50%', maxWidth: '100%', gap: spacing.xs, paddingRight: spacing.xs },
+  name: { flexDirection: 'row', alignItems: 'center' },
+  fullName: { flex: 1, gap: 6 },
+  denseName: { flexShrink: 1, minWidth: 58, gap: spacing.xxs },
   text: { flexShrink: 1 },
   badge: { minWidth: 46 },
   notes: { paddingLeft: spacing.xxs },

@@ -4,14 +4,12 @@ import Goal from 'lucide-react-native/icons/goal';
 import Hand from 'lucide-react-native/icons/hand';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Text, Touchable, type LucideIcon } from '@/components/ui';
 import { getKeeperId } from '@/engine/match/lineup';
 import { createStylesHook, radius, spacing } from '@/theme';
+import { useIsNarrow } from './useIsNarrow';
 import type { MatchProps } from './useMatchControls';
-
-/** Below this window width the small buttons have room for their label only. */
-const MIN_ICON_WIDTH = 360;
 
 interface EventButtonProps {
   label: string;
@@ -23,10 +21,10 @@ interface EventButtonProps {
 /** Unlike `Button` it never wraps or grows much with the font scale, because the pitch needs the height. */
 function EventButton({ label, icon, variant, onPress }: EventButtonProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isSmall = variant === 'small';
   const colour = variant === 'primary' ? 'onFill' : 'text';
-  const hasRoomForIcon = !isSmall || (width >= MIN_ICON_WIDTH && fontScale <= 1);
+  const hasRoomForIcon = !isSmall || !isNarrow;
   return (
     <Touchable
       onPress={onPress}

@@ -12,6 +12,7 @@ import { createTheme, ThemeContext, useTheme } from '@/theme';
 import type { Team } from '@/types/team';
 import { BeforeKickOff } from './BeforeKickOff';
 import { RunningMatch } from './RunningMatch';
+import { UnreadableMatch } from './UnreadableMatch';
 
 type Props = StackScreenProps<'LiveMatch'>;
 type Refusal = Exclude<KickOffCheck, { status: 'ready' }>;
@@ -23,7 +24,7 @@ function TeamTheme({ team, children }: { team: Team; children: ReactNode }): Rea
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
-function getWayForward(refusal: Refusal, { navigation, route }: Props) {
+function getRecoveryAction(refusal: Refusal, { navigation, route }: Props) {
   switch (refusal.status) {
     case 'otherMatchLive': {
       const openLiveMatch = () => navigation.replace('LiveMatch', { fixtureId: refusal.liveFixture.id });
@@ -67,7 +68,8 @@ export function LiveMatchScreen(props: Props): ReactElement {
       </StackScreen>
     );
   }
-  const { title, label, onPress } = getWayForward(check, props);
+  if (check.status === 'unreadable') return <UnreadableMatch fixtureId={fixtureId} retry={loadResult.retry} />;
+  const { title, label, onPress } = getRecoveryAction(check, props);
   return (
     <StackScreen title="Match">
       <EmptyState illustration="flag" title={title} message={KICK_OFF_REFUSALS[check.status]}>

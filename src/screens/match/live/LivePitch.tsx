@@ -1,10 +1,10 @@
 import { maxBy, uniq } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pitch, PitchSlot } from '@/components/Pitch';
-import { PITCH_PLAYER_HEIGHT, PitchPlayer } from '@/components/PitchPlayer';
+import { PITCH_PLAYER_HEIGHT, PitchPlayer, SMALL_PITCH_PLAYER_HEIGHT } from '@/components/PitchPlayer';
 import { Text, Touchable } from '@/components/ui';
 import { getFormation } from '@/engine/formations';
 import { getSlotPosition, isPowerPlay, listOpenSlots } from '@/engine/match/lineup';
@@ -18,7 +18,7 @@ import { CardMark, ChangeMark } from './PlayerMarks';
 import type { MatchControls } from './useMatchControls';
 
 const MAX_MARKER_WIDTH = 104;
-const PITCH_PADDING = 16;
+const EXTRA_SLOT_X = 0.86;
 
 interface Point {
   x: number;
@@ -28,14 +28,15 @@ interface Point {
 interface SlotProps {
   match: ShownMatch;
   slotIndex: number;
+  isSmall: boolean;
 }
 
 /** A power play's extra player stands at whichever end of a line leaves the most room. */
 function listSlotPoints({ fixture, state }: ShownMatch): Point[] {
   const { slots } = getFormation(fixture.formationId);
   if (!isPowerPlay(state)) return slots;
-  const candidates = slots.filter((slot) => slot.position !== 'GK').map(({ y }) => ({ x: 0.86, y }));
-  return [...slots, maxBy(candidates, (point) => getHorizontalGap(point, slots)) ?? { x: 0.86, y: 1 }];
+  const candidates = slots.filter((slot) => slot.position !== 'GK').map(({ y }) => ({ x: EXTRA_SLOT_X, y }));
+  return [...slots, maxBy(candidates, (point) => getHorizontalGap(point, slots)) ?? { x: EXTRA_SLOT_X, y: 1 }];
 }
 
 /** Returns the distance to the nearest other point on the same line, as a fraction of the pitch's width. */
@@ -44,7 +45,12 @@ function getHorizontalGap(point: Point, points: readonly Point[]): number {
   return Math.min(1, ...neighbours.map((other) => Math.abs(other.x - point.x)));
 }
 
-function PlayerMarker({ match, slotIndex, player }: SlotProps & { player: Player }): ReactElement {
+function getMarkerWidth(point: Point, points: readonly Point[], pitchWidth: number): number {
+  const widthFraction = Math.min(getHorizontalGap(point, points), 2 * point.x, 2 - 2 * point.x);
+  return Math.min(MAX_MARKER_WIDTH, pitchWidth * widthFraction - spacing.xs);
+}
+
+function PlayerMarker({ match, slotIndex, isSmall, player }: SlotProps & { player: Player }): ReactElement {
   const direction = getChangeDirection(match, player.id);
   const isBooked = countEvents(match.state, 'yellow', player.id) > 0;
   return (
@@ -53,6 +59,7 @@ function PlayerMarker({ match, slotIndex, player }: SlotProps & { player: Player
         player={player}
         shortName={match.getName(player.id)}
         position={getSlotPosition(match.state.setup, slotIndex)}
+        isSmall={isSmall}
         badge={direction && <ChangeMark direction={direction} />}
         caption={
           match.state.phase !== 'beforeKickOff' && (
@@ -71,11 +78,11 @@ function PlayerMarker({ match, slotIndex, player }: SlotProps & { player: Player
   );
 }
 
-function EmptyMarker({ match: { state }, slotIndex }: SlotProps): ReactElement {
+function EmptyMarker({ match: { state }, slotIndex, isSmall }: SlotProps): ReactElement {
   const Glyph = listOpenSlots(state).includes(slotIndex) ? Plus : Ban;
   return (
     <View style={styles.empty}>
-      <View style={styles.emptyDisc}>
+      <View style={[styles.emptyDisc, isSmall && styles.smallDisc]}>
         <Glyph size={16} color={PITCH_COLOURS.textSecondary} />
       </View>
       <Text variant="small" isCompact style={styles.caption}>
@@ -85,10 +92,10 @@ function EmptyMarker({ match: { state }, slotIndex }: SlotProps): ReactElement {
   );
 }
 
-function SlotMarker({ match, slotIndex, controls }: SlotProps & { controls?: MatchControls }): ReactElement {
+function SlotMarker({ match, slotIndex, isSmall, controls }: SlotProps & { controls?: MatchControls }): ReactElement {
   const player = findPlayer(match, match.state.lineup[slotIndex]);
   const positionLabel = POSITION_LABELS[getSlotPosition(match.state.setup, slotIndex)];
-  const slotProps = { match, slotIndex };
+  const slotProps = { match, slotIndex, isSmall };
   const marker = player ? <PlayerMarker {...slotProps} player={player} /> : <EmptyMarker {...slotProps} />;
   if (!controls) return marker;
   return (
@@ -116,26 +123,27 @@ interface LivePitchProps {
   children?: ReactNode;
 }
 
-/** Takes the height that is left over, but never so little that two lines overlap. */
+/** Takes the height that is left over, with smaller markers if need be, but never so little that two lines overlap. */
 export function LivePitch({ match, controls, children }: LivePitchProps): ReactElement {
   const pitchWidth = useWindowDimensions().width - 2 * spacing.md;
   const points = listSlotPoints(match);
-  const minHeight = uniq(points.map((point) => point.y)).length * PITCH_PLAYER_HEIGHT + PITCH_PADDING;
+  const lineCount = uniq(points.map((point) => point.y)).length;
+  const [height, setHeight] = useState(Infinity);
+  const isSmall = height < lineCount * PITCH_PLAYER_HEIGHT + 2 * spacing.sm;
+  const markerHeight = isSmall ? SMALL_PITCH_PLAYER_HEIGHT : PITCH_PLAYER_HEIGHT;
+  const minHeight = lineCount * SMALL_PITCH_PLAYER_HEIGHT + 2 * spacing.xs;
   return (
-    <View style={[styles.frame, { minHeight }]}>
-      <Pitch markerHeight={PITCH_PLAYER_HEIGHT} style={styles.pitch}>
+    <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} style={[styles.frame, { minHeight }]}>
+      <Pitch markerHeight={markerHeight} padding={isSmall ? spacing.xs : spacing.sm} style={styles.pitch}>
         {points.map((point, slotIndex) => (
           <PitchSlot
             key={slotIndex}
             x={point.x}
             y={point.y}
-            width={Math.min(
-              MAX_MARKER_WIDTH,
-              pitchWidth * Math.min(getHorizontalGap(point, points), 2 * point.x, 2 - 2 * point.x) - spacing.xs,
-            )}
-            height={PITCH_PLAYER_HEIGHT}
+            width={getMarkerWidth(point, points, pitchWidth)}
+            height={markerHeight}
           >
-            <SlotMarker match={match} slotIndex={slotIndex} controls={controls} />
+            <SlotMarker match={match} slotIndex={slotIndex} isSmall={isSmall} controls={controls} />
           </PitchSlot>
         ))}
       </Pitch>
@@ -150,6 +158,7 @@ const styles = StyleSheet.create({
   target: { alignSelf: 'stretch' },
   caption: { color: PITCH_COLOURS.textSecondary },
   booking: { position: 'absolute', top: -2, left: '50%', marginLeft: -24 },
+  smallDisc: { width: 28, height: 28 },
   empty: { alignItems: 'center' },
   emptyDisc: {
     width: 36,

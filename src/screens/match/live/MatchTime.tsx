@@ -37,7 +37,7 @@ function useRemainingMs(state: MatchState, dueMs: number): number {
 }
 
 /** The figure font has no tabular digits, so each gets a box of one width and the time does not jitter. */
-function SteadyFigure({ text, variant, colour }: FigureStyle & { text: string }): ReactElement {
+function FixedWidthFigure({ text, variant, colour }: FigureStyle & { text: string }): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
   const digitStyle = { minWidth: (TEXT_STYLES[variant].fontSize ?? 0) * fontScale * DIGIT_WIDTH_EM };
   return (
@@ -64,14 +64,14 @@ export function ClockText({ state, ...figureStyle }: TimeProps): ReactElement {
   const addedMs = clockMs - getHalfEndMs(state);
   return (
     <View style={styles.clock}>
-      <SteadyFigure {...figureStyle} text={formatDuration(Math.min(clockMs, getHalfEndMs(state)))} />
-      {addedMs >= SECOND_MS && <SteadyFigure variant="figure" colour="warning" text={formatAddedTime(addedMs)} />}
+      <FixedWidthFigure {...figureStyle} text={formatDuration(Math.min(clockMs, getHalfEndMs(state)))} />
+      {addedMs >= SECOND_MS && <FixedWidthFigure variant="figure" colour="warning" text={formatAddedTime(addedMs)} />}
     </View>
   );
 }
 
 export function Countdown({ state, dueMs, ...figureStyle }: TimeProps & { dueMs: number }): ReactElement {
-  return <SteadyFigure {...figureStyle} text={formatDuration(useRemainingMs(state, dueMs))} />;
+  return <FixedWidthFigure {...figureStyle} text={formatDuration(useRemainingMs(state, dueMs))} />;
 }
 
 export function CountdownBar({ state, startMs, dueMs }: CountdownBarProps): ReactElement {

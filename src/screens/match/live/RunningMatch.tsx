@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertPermissionBanner } from '@/components/AlertPermissionBanner';
-import { hideToast } from '@/components/ui';
+import { hideToast, setToastBottomOffset } from '@/components/ui';
 import { hasSubstitutes } from '@/engine/match/listMatchAlerts';
 import { useServices } from '@/store/core/hooks';
 import type { ShownMatch } from '@/store/match/matchStore';
@@ -30,10 +30,26 @@ function useScreenAwake(): void {
   );
 }
 
+/** Keeps every toast above the footer. One from another screen would cover it, and an Undo must not outlive this one. */
+function useToastsAboveFooter(footerHeight: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      hideToast();
+      setToastBottomOffset(footerHeight);
+      return () => {
+        hideToast();
+        setToastBottomOffset(undefined);
+      };
+    }, [footerHeight]),
+  );
+}
+
 /** The middle scrolls only on a small phone; the score and the buttons always stay in view. */
 const MatchPanels = memo(function MatchPanels(props: MatchProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastsAboveFooter(footerHeight);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Scoreboard {...props} />
@@ -50,8 +66,10 @@ const MatchPanels = memo(function MatchPanels(props: MatchProps): ReactElement {
         </LivePitch>
         <Bench {...props} />
       </ScrollView>
-      <EventButtons {...props} />
-      <MatchToolbar {...props} />
+      <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        <EventButtons {...props} />
+        <MatchToolbar {...props} />
+      </View>
     </View>
   );
 });
@@ -59,8 +77,6 @@ const MatchPanels = memo(function MatchPanels(props: MatchProps): ReactElement {
 export function RunningMatch({ match }: { match: ShownMatch }): ReactElement {
   const { sheet, controls } = useMatchControls(match);
   useScreenAwake();
-  // An Undo toast must not outlive the screen that it acts on.
-  useFocusEffect(useCallback(() => hideToast, []));
   return (
     <>
       <MatchPanels match={match} controls={controls} />

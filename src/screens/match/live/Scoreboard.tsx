@@ -11,12 +11,15 @@ import { isHalfInProgress } from '@/engine/match/matchClock';
 import { getPeriodName, getPhaseName } from '@/engine/match/matchText';
 import { MIN_TOUCH_SIZE, radius, spacing, type ColourName } from '@/theme';
 import { ClockText } from './MatchTime';
+import { useIsNarrow } from './useIsNarrow';
 import type { MatchProps } from './useMatchControls';
 
 function ClockButton({ match: { state }, controls }: MatchProps): ReactElement {
   const isRunning = state.phase === 'running';
   const isBreak = state.phase === 'break';
   const startLabel = isBreak ? `Start ${getPeriodName(state)}` : 'Resume';
+  const label = isRunning ? 'Pause' : startLabel;
+  const isShortened = useIsNarrow() && isBreak;
 
   function toggleClock(): void {
     if (isBreak) controls.performAction({ type: 'startHalf', halfIndex: state.halfIndex });
@@ -25,10 +28,12 @@ function ClockButton({ match: { state }, controls }: MatchProps): ReactElement {
 
   return (
     <Button
-      label={isRunning ? 'Pause' : startLabel}
+      label={isShortened ? 'Start' : label}
+      accessibilityLabel={label}
       icon={isRunning ? Pause : Play}
       variant={isRunning ? 'secondary' : 'primary'}
       size="small"
+      isCompact
       onPress={toggleClock}
       style={styles.clockButton}
     />
@@ -86,10 +91,10 @@ export function Scoreboard({ match, controls }: MatchProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, paddingHorizontal: spacing.md },
+  board: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, paddingHorizontal: spacing.sm },
   team: { flex: 1, alignItems: 'center', paddingBottom: spacing.xs },
   score: { marginBottom: -spacing.sm },
-  centre: { alignItems: 'center', minWidth: 132 },
+  centre: { alignItems: 'center' },
   clock: { alignItems: 'center' },
   phase: { marginBottom: -spacing.xs },
   clockButton: { minWidth: 112, paddingHorizontal: spacing.md, borderRadius: radius.round },

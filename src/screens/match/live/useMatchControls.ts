@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useMemo, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showErrorToast, useAction } from '@/components/hooks/useAction';
 import { hideToast, showToast } from '@/components/ui';
-import { isKeeperMissing } from '@/engine/match/lineup';
-import { describeAction } from '@/engine/match/matchText';
+import { findSlotToFill } from '@/engine/match/lineup';
+import { describeAction, describeOutcome } from '@/engine/match/matchText';
 import type { StackRoutes } from '@/navigation/routes';
 import { useAppStore, useServices } from '@/store/core/hooks';
 import { matchStore, type ShownMatch } from '@/store/match/matchStore';
 import type { LiveAction, LiveLogEntry } from '@/types/liveAction';
-
-/** Puts a toast above the event buttons, so that Assist can follow Goal at once. */
-const TOAST_OFFSET = 160;
 
 /** The clock itself shows that these happened. */
 const UNCONFIRMED_ACTION_TYPES: readonly LiveAction['type'][] = ['pause', 'resume', 'startHalf'];
@@ -44,7 +40,6 @@ export function useMatchControls({ fixture, getName }: ShownMatch): {
 } {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   const { haptics } = useServices();
-  const bottomOffset = useSafeAreaInsets().bottom + TOAST_OFFSET;
   const storeAction = useAppStore(matchStore, (state) => state.performAction);
   const storeReplan = useAppStore(matchStore, (state) => state.replan);
   const storeUndo = useAppStore(matchStore, (state) => state.undoAction);
@@ -54,7 +49,7 @@ export function useMatchControls({ fixture, getName }: ShownMatch): {
     setSheet(null);
     await storeUndo(entry.sequence);
     haptics.play('selection');
-    showToast({ tone: 'accent', message: `Undone. ${describeAction(entry.action, getName)}`, bottomOffset });
+    showToast({ tone: 'accent', message: `Undone. ${describeAction(entry.action, getName)}` });
   });
 
   const confirmAction = useCallback(
@@ -64,11 +59,11 @@ export function useMatchControls({ fixture, getName }: ShownMatch): {
       haptics.play('event');
       if (UNCONFIRMED_ACTION_TYPES.includes(entry.action.type)) return hideToast();
       const action = { label: 'Undo', onPress: () => undoAction(entry) };
-      // An empty goal opens a sheet, which a toast at the bottom would cover.
-      const position = isKeeperMissing(match.state) ? 'top' : 'bottom';
-      showToast({ message: describeAction(entry.action, getName), action, position, bottomOffset });
+      // A slot that needs a player opens a sheet, which a toast at the bottom would cover.
+      const position = findSlotToFill(match.state, entry.action) === null ? 'bottom' : 'top';
+      showToast({ message: describeOutcome(match.state, entry.action, getName), action, position });
     },
-    [haptics, undoAction, getName, bottomOffset],
+    [haptics, undoAction, getName],
   );
 
   const { run: replan } = useAction(async () => {

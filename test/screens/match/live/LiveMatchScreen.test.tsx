@@ -94,6 +94,15 @@ describe('events', () => {
     expect(await screen.findByLabelText('Oakfield Juniors 0')).toBeOnTheScreen();
   });
 
+  test('says that a second yellow card sends the player off', async () => {
+    const app = await kickOff();
+    for (const message of ['Yellow card: Ben', 'Second yellow: Ben is sent off']) {
+      await app.pressButton('Card');
+      await app.pickInSheet('Ben');
+      expect(await screen.findByText(message)).toBeOnTheScreen();
+    }
+  });
+
   test('asks for the goal before an assist', async () => {
     const app = await kickOff();
     await app.pressButton('Assist');
@@ -160,6 +169,18 @@ describe('changes', () => {
     expect(await screen.findByText('Who goes in goal?')).toBeOnTheScreen();
   });
 
+  test('asks for a substitute when an outfield player takes over from an injured keeper', async () => {
+    const app = await kickOff();
+    await app.pressButton('Injury/off');
+    await app.pickInSheet('Amara');
+    await app.pickInSheet('Move an outfield player into goal');
+    await screen.findByText('Who goes in goal?');
+    await app.pickInSheet('Finn');
+    await screen.findByText('Who takes the midfield place?');
+    await app.pickInSheet('Kai');
+    expect(await screen.findByRole('button', { name: /^Kai, Midfield/ })).toBeOnTheScreen();
+  });
+
   test('counts down a sin bin of 8 minutes by default', async () => {
     const app = await kickOff();
     await app.pressButton(/^Finn, Midfield/);
@@ -175,6 +196,15 @@ test('returns to the starting line-up when the match is discarded', async () => 
   await app.pressButton('More');
   await app.pickInSheet(/Discard this match/);
   await app.pressButton('Discard');
+  expect(await screen.findByRole('button', { name: 'Kick off' })).toBeOnTheScreen();
+});
+
+test('lets the coach discard a live match whose log cannot be replayed', async () => {
+  const { user } = await renderApp(buildTodaysMatch({ fixture: { status: 'live' } }));
+  await user.press(await screen.findByRole('button', { name: 'Back to match' }));
+  await screen.findByRole('heading', { name: 'This match can’t be reopened' });
+  await user.press(screen.getByRole('button', { name: 'Discard this match' }));
+  await user.press(await screen.findByRole('button', { name: 'Discard' }));
   expect(await screen.findByRole('button', { name: 'Kick off' })).toBeOnTheScreen();
 });
 

@@ -4,19 +4,19 @@ import { createFakeServices, type FakeServices } from '../../../fakes';
 import { setAppState } from '../../../renderApp';
 import { buildTodaysMatch, kickOff, openLiveScreen } from './liveScreen';
 
-function createPhone(permissions: Partial<FakeServices['alerts']['permissions']>): FakeServices {
+function createServicesWithPermissions(permissions: Partial<FakeServices['alerts']['permissions']>): FakeServices {
   const services = createFakeServices();
   Object.assign(services.alerts.permissions, permissions);
   return services;
 }
 
-function countBuzzes({ haptics }: FakeServices): number {
+function countAlertVibrations({ haptics }: FakeServices): number {
   return haptics.playedKinds.filter((kind) => kind === 'alert').length;
 }
 
 describe('permissions', () => {
   test('gives the reason before the system prompt at the first kick-off', async () => {
-    const app = await openLiveScreen(undefined, createPhone({ notifications: 'undetermined' }));
+    const app = await openLiveScreen(undefined, createServicesWithPermissions({ notifications: 'undetermined' }));
     expect(await screen.findByText('Get buzzed at every change')).toBeOnTheScreen();
     expect(app.services.alerts.openedPrompts).toEqual([]);
     await app.pressButton('Kick off');
@@ -27,20 +27,20 @@ describe('permissions', () => {
     { permissions: { notifications: 'denied' }, banner: /Notifications are off/, prompt: 'notificationSettings' },
     { permissions: { exactAlarms: false }, banner: /may come minutes late/, prompt: 'exactAlarms' },
   ] as const)('opens $prompt from the banner', async ({ permissions, banner, prompt }) => {
-    const app = await kickOff(undefined, createPhone(permissions));
+    const app = await kickOff(undefined, createServicesWithPermissions(permissions));
     await app.pressButton(banner);
     expect(app.services.alerts.openedPrompts).toEqual([prompt]);
   });
 
-  test('still buzzes when notifications are refused', async () => {
-    const app = await kickOff(undefined, createPhone({ notifications: 'denied' }));
+  test('still vibrates when notifications are refused', async () => {
+    const app = await kickOff(undefined, createServicesWithPermissions({ notifications: 'denied' }));
     await app.advanceClock(5);
     expect(await screen.findByText('Change now · 5′')).toBeOnTheScreen();
-    expect(countBuzzes(app.services)).toBe(1);
+    expect(countAlertVibrations(app.services)).toBe(1);
   });
 
   test('schedules the alerts on return from allowing notifications', async () => {
-    const { services } = await kickOff(undefined, createPhone({ notifications: 'denied' }));
+    const { services } = await kickOff(undefined, createServicesWithPermissions({ notifications: 'denied' }));
     await setAppState('background');
     services.alerts.permissions.notifications = 'granted';
     await setAppState('active');
@@ -50,22 +50,22 @@ describe('permissions', () => {
 });
 
 describe('away from the live screen', () => {
-  test('buzzes exactly once for a change, and names it', async () => {
+  test('vibrates exactly once for a change, and names it', async () => {
     const app = await kickOff();
     await app.pressButton('Back');
     await app.advanceClock(5);
     expect(await screen.findByText(/On: Isaac, Jude\. Off: Ben, Chloe\./)).toBeOnTheScreen();
     await app.advanceClock(0, 5);
-    expect([countBuzzes(app.services), app.services.alerts.areMatchAlertsSuppressed]).toEqual([1, true]);
+    expect(countAlertVibrations(app.services)).toBe(1);
   });
 
-  test('does not buzz again on unlocking after a pocket alert', async () => {
+  test('does not vibrate again on unlocking after a background notification', async () => {
     const app = await kickOff();
     await setAppState('background');
     await app.advanceClock(5, 3);
     await setAppState('active');
     expect(await screen.findByRole('timer', { name: '5:03' })).toBeOnTheScreen();
-    expect(countBuzzes(app.services)).toBe(0);
+    expect(countAlertVibrations(app.services)).toBe(0);
   });
 
   test('returns to the match from the bar while another team is active', async () => {

@@ -63,7 +63,12 @@ export function ReplacementSheet({ match, controls, playerId }: MatchProps & { p
         onSelect={recordInjury}
       />
       <PlayerGrid match={match} title="Or choose" players={candidates.slice(1)} onSelect={recordInjury} />
-      <Button label="No replacement" variant="secondary" size="small" onPress={() => recordInjury(null)} />
+      <Button
+        label={position === 'GK' ? 'Move an outfield player into goal' : 'No replacement'}
+        variant="secondary"
+        size="small"
+        onPress={() => recordInjury(null)}
+      />
     </Sheet>
   );
 }

@@ -49,7 +49,9 @@ export function EmptySlotSheet({ match, controls, slotIndex }: MatchProps & { sl
   const movePlayer = (playerId: string) => controls.performAction({ type: 'movePlayer', playerId, slotIndex });
   return (
     <Sheet
-      title={position === 'GK' ? 'Who goes in goal?' : `Who moves to ${POSITION_LABELS[position].toLowerCase()}?`}
+      title={
+        position === 'GK' ? 'Who goes in goal?' : `Who takes the ${POSITION_LABELS[position].toLowerCase()} place?`
+      }
       subtitle={isOpen ? undefined : 'You stay a player short. To use a substitute, swap them in afterwards.'}
       onClose={controls.closeSheet}
     >

@@ -4,30 +4,23 @@ import Trash from 'lucide-react-native/icons/trash';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAction } from '@/components/hooks/useAction';
-import { Icon, IconButton, ListCard, ListRow, Notice, Sheet, Text, useRequestConfirmation } from '@/components/ui';
+import { Icon, IconButton, ListCard, ListRow, Notice, Sheet, Text } from '@/components/ui';
 import { isPowerPlay } from '@/engine/match/lineup';
 import { isRemovableEvent, listLoggedEvents } from '@/engine/match/liveEvents';
 import { isHalfInProgress } from '@/engine/match/matchClock';
 import { describeLoggedEvent } from '@/engine/match/matchText';
 import { useAppStore } from '@/store/core/hooks';
 import { matchStore } from '@/store/match/matchStore';
+import { useDiscardMatch } from '../useDiscardMatch';
 import type { MatchProps } from '../useMatchControls';
 
 export function MenuSheet({ match: { state }, controls }: MatchProps): ReactElement {
-  const requestConfirmation = useRequestConfirmation();
-  const discardMatch = useAppStore(matchStore, (store) => store.discardMatch);
+  const discardMatch = useDiscardMatch(useAppStore(matchStore, (store) => store.discardMatch));
 
-  const discard = useAction(async () => {
+  function handleDiscard(): void {
     controls.closeSheet();
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this match?',
-      message: 'The clock, the score and everything logged are deleted. The rota stays, ready for kick-off.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardMatch();
-  });
+    discardMatch();
+  }
 
   return (
     <Sheet title="Match options" onClose={controls.closeSheet}>
@@ -58,7 +51,7 @@ export function MenuSheet({ match: { state }, controls }: MatchProps): ReactElem
           subtitle="If you kicked off by mistake"
           leading={<Icon icon={Trash} colour="danger" />}
           trailing={null}
-          onPress={discard.run}
+          onPress={handleDiscard}
         />
       </ListCard>
     </Sheet>

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { getKeeperSlotIndex, isKeeperMissing } from '@/engine/match/lineup';
+import { findSlotToFill } from '@/engine/match/lineup';
 import type { MatchProps, MatchSheet } from '../useMatchControls';
 import { ArrivalSheet, InjurySheet, ReplacementSheet } from './AvailabilitySheets';
 import { ClockSheet, EndHalfSheet } from './ClockSheets';
@@ -30,16 +30,14 @@ const MATCH_SHEETS = {
 
 const PLAYER_SHEETS = { player: PlayerSheet, swap: SwapSheet, replacement: ReplacementSheet, sinBin: SinBinSheet };
 
-/** Renders the sheet that is open, and asks who goes in goal whenever the goal is left empty. */
+/** Renders the sheet that is open, and opens one for a slot that needs a player. */
 export function OpenSheet({ sheet, ...props }: MatchProps & { sheet: MatchSheet | null }): ReactElement | null {
   const { match, controls } = props;
-  const needsKeeper = isKeeperMissing(match.state);
-  const askForKeeper = useEffectEvent(() =>
-    controls.openSheet({ type: 'emptySlot', slotIndex: getKeeperSlotIndex(match.state) }),
-  );
+  const slotIndexToFill = findSlotToFill(match.state, match.log.at(-1)?.action);
+  const askForPlayer = useEffectEvent((slotIndex: number) => controls.openSheet({ type: 'emptySlot', slotIndex }));
   useEffect(() => {
-    if (needsKeeper) askForKeeper();
-  }, [needsKeeper]);
+    if (slotIndexToFill !== null) askForPlayer(slotIndexToFill);
+  }, [slotIndexToFill]);
 
   if (!sheet) return null;
   if (sheet.type === 'emptySlot') return <EmptySlotSheet {...props} slotIndex={sheet.slotIndex} />;
