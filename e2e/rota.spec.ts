@@ -2,6 +2,7 @@ import { expect, test, type Locator, type Page } from '@playwright/test';
 import { renderTeamSheet } from '@/engine/share/renderTeamSheet';
 import { buildSharedPlan } from '../test/builders/buildSharedPlan';
 import { buildSquad } from '../test/builders/entities';
+import { SMALL_PHONE } from './support/phones';
 import { openPreview } from './support/preview';
 import { generateRota, getButton, getStartingCell, openRotaSettings } from './support/rota';
 
@@ -61,3 +62,11 @@ for (const { playerCount, fixture } of SHEET_CASES) {
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   });
 }
+
+test('notes leave the first row of the grid in view on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  await openPreview(page, 'demo=overfull');
+  await getButton(page, 'View rota').click();
+  await page.getByText('Constraints limit fairness').waitFor();
+  await expect(getButton(page, /, minute 0:/).first()).toBeInViewport({ ratio: 1 });
+});

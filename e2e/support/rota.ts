@@ -4,11 +4,11 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Leads from the Fixtures tab to the rota settings of the next match, without `absentNames`. */
-export async function openRotaSettings(page: Page, absentNames: readonly string[] = []): Promise<void> {
+/** Leads from the Fixtures tab to the rota settings of the next match, toggling the attendance of `toggledNames`. */
+export async function openRotaSettings(page: Page, toggledNames: readonly string[] = []): Promise<void> {
   await getButton(page, 'Plan rota').click();
   await getButton(page, 'Enter result').waitFor();
-  for (const name of absentNames) await page.getByRole('checkbox', { name, exact: true }).click();
+  for (const name of toggledNames) await page.getByRole('checkbox', { name, exact: true }).click();
   await getButton(page, 'Plan rota').click();
   await getButton(page, 'Generate').waitFor();
 }

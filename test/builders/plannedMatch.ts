@@ -1,6 +1,6 @@
 import { getRotaSignature } from '@/engine/fixtures/getRotaSignature';
 import { getFormation } from '@/engine/formations';
-import { getSegmentRanges } from '@/engine/rota/schedule';
+import { getChangeMinutes, splitAtMinutes } from '@/engine/rota/schedule';
 import type { Fixture } from '@/types/fixture';
 import type { RotaSegment } from '@/types/rota';
 import { buildAvailability, buildFixture, buildRota, buildRotaSettings, buildSquad } from './entities';
@@ -26,7 +26,8 @@ function buildSegments(
   const lineup = playerIds.slice(0, slots.length);
   const bench = playerIds.slice(slots.length);
   let substitutionCount = 0;
-  return getSegmentRanges({ ...fixture, settings: buildRotaSettings() }).map((range) => {
+  const changeMinutes = getChangeMinutes({ ...fixture, settings: buildRotaSettings() });
+  return splitAtMinutes([0, ...changeMinutes, fixture.halves * fixture.halfLength]).map((range) => {
     const isChange = range.startMinute > 0 && !unchangedMinutes.includes(range.startMinute);
     for (const substituteId of bench.splice(0, isChange ? 2 : 0)) {
       const slotIndex = 1 + (substitutionCount++ % (slots.length - 1));

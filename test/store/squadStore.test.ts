@@ -85,7 +85,7 @@ test.each([
 
   await squad.removePlayer('player-1');
 
-  const plan = await database.read((connection) => loadRotaPlan(connection, FIXTURE_ID));
+  const plan = await database.read((connection) => loadRotaPlan(connection, fixture));
   expect(plan.status).toBe('outOfDate');
 });
 

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '@/theme';
 import { Icon } from './Icon';
@@ -26,9 +26,11 @@ interface NoticeProps {
   title?: string;
   message: string;
   action?: LabelledAction;
+  /** A control at the right edge. */
+  accessory?: ReactNode;
 }
 
-export function Notice({ tone, title, message, action }: NoticeProps): ReactElement {
+export function Notice({ tone, title, message, action, accessory }: NoticeProps): ReactElement {
   const { tints } = useTheme();
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tints[tone] }]}>
@@ -44,6 +46,7 @@ export function Notice({ tone, title, message, action }: NoticeProps): ReactElem
           </Touchable>
         )}
       </View>
+      {accessory}
     </View>
   );
 }

@@ -105,14 +105,3 @@ export function swapInLineup(lineup: Lineup, [firstId, secondId]: readonly [stri
     return assignment.playerId === secondId ? { ...assignment, playerId: firstId } : assignment;
   });
 }
-
-/** Returns `segments` with two players exchanged in the one at `segmentIndex`. It checks no rule. */
-export function swapPlayers<Segment extends PlannedSegment>(
-  segments: readonly Segment[],
-  segmentIndex: number,
-  playerIds: readonly [string, string],
-): Segment[] {
-  return segments.map((segment, index) =>
-    index === segmentIndex ? { ...segment, assignments: swapInLineup(segment.assignments, playerIds) } : segment,
-  );
-}

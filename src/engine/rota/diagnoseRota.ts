@@ -1,7 +1,9 @@
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 import type { Position } from '@/types/player';
 import type { PlannedSegment } from '@/types/rota';
-import { findFairnessLimit, type FairnessLimit } from './findFairnessLimit';
+import { isAvailableThroughout } from './availability';
+import { measureCatchUp } from './catchUp';
+import { findFairnessLimit, type DiagnosisOptions, type FairnessLimit, type GenerateTrial } from './findFairnessLimit';
 import { findRuleDepartures, type RuleDeparture } from './findRuleViolations';
 import { listOutfieldPositions } from './positions';
 import type { RotaInput } from './types';
@@ -14,8 +16,14 @@ export type Finding =
   | { readonly kind: 'outOfPosition'; readonly playerIds: string[] }
   /** `minutes` are the starts of the segments in which the ability floor gives way. */
   | { readonly kind: 'abilityFloor'; readonly minutes: number[] }
-  /** The flagged players, whom the rota favours. */
+  /** The flagged players whom the rota favours. */
   | { readonly kind: 'catchUp'; readonly playerIds: string[] }
+  /** The flagged players whom only a new rota would favour. */
+  | { readonly kind: 'missedCatchUp'; readonly playerIds: string[] }
+  /** `playerIds` arrive after the last change, so they do not play. */
+  | { readonly kind: 'tooLate'; readonly playerIds: string[] }
+  /** `playerIds` are marked not in goal, but keep goal because nobody else can. */
+  | { readonly kind: 'markedKeeper'; readonly playerIds: string[] }
   /** `missingCount` slots are empty at kick-off; the side is complete from `completeMinute`, if ever. */
   | { readonly kind: 'shortSide'; readonly missingCount: number; readonly completeMinute: number | null };
 
@@ -27,10 +35,16 @@ function findShortSide(input: RotaInput, rota: readonly PlannedSegment[]): Findi
     : [];
 }
 
-function findCatchUp({ players }: RotaInput, rota: readonly PlannedSegment[]): Finding[] {
-  const playerIds = players.filter((player) => player.season?.isFlagged).map((player) => player.id);
-  const hasBench = rota.some((segment) => segment.assignments.length < players.length);
-  return hasBench && playerIds.length > 0 ? [{ kind: 'catchUp', playerIds }] : [];
+function findTooLateArrivals({ players }: RotaInput, rota: readonly PlannedSegment[]): Finding[] {
+  const playerIds = players
+    .filter((player) => !rota.some((segment) => isAvailableThroughout(player, segment)))
+    .map((player) => player.id);
+  return playerIds.length > 0 ? [{ kind: 'tooLate', playerIds }] : [];
+}
+
+function findCatchUp(input: RotaInput, rota: readonly PlannedSegment[]): Finding[] {
+  const { favouredIds } = measureCatchUp(input, rota);
+  return favouredIds.length > 0 ? [{ kind: 'catchUp', playerIds: favouredIds }] : [];
 }
 
 function findPositionExceptions(input: RotaInput, exceptions: readonly RuleDeparture[]): Finding[] {
@@ -52,18 +66,48 @@ function findAbilityFloorExceptions(exceptions: readonly RuleDeparture[]): Findi
   return minutes.length > 0 ? [{ kind: 'abilityFloor', minutes }] : [];
 }
 
-/**
- * Stage 7: explains a first plan, generated or edited by hand. When the spread exceeds one change interval it
- * generates several more rotas, so call it after the preview has painted.
- */
-export function diagnoseRota(input: RotaInput, rota: readonly PlannedSegment[]): Finding[] {
-  const limit = findFairnessLimit(input, rota);
+function findMarkedKeepers(exceptions: readonly RuleDeparture[]): Finding[] {
+  const playerIds = uniq(exceptions.flatMap((exception) => (exception.rule === 'notInGoal' ? exception.playerId : [])));
+  return playerIds.length > 0 ? [{ kind: 'markedKeeper', playerIds }] : [];
+}
+
+/** Lists the findings that need no trial rota, which is quick enough for a first paint. */
+export function listFindings(input: RotaInput, rota: readonly PlannedSegment[]): Finding[] {
   const exceptions = findRuleDepartures(input, rota).filter((departure) => departure.isAllowed);
   return [
-    ...(limit ? [limit] : []),
+    ...findTooLateArrivals(input, rota),
     ...findShortSide(input, rota),
-    ...(limit?.cause.rule === 'catchUp' ? [] : findCatchUp(input, rota)),
+    ...findMarkedKeepers(exceptions),
+    ...findCatchUp(input, rota),
     ...findPositionExceptions(input, exceptions),
     ...findAbilityFloorExceptions(exceptions),
+  ];
+}
+
+/** Finds the flagged players whom a new rota would favour and `rota` does not, as when they were flagged after it. */
+async function findMissedCatchUp(
+  input: RotaInput,
+  rota: readonly PlannedSegment[],
+  generateTrial: GenerateTrial,
+): Promise<Finding[]> {
+  const { favouredIds, missedIds } = measureCatchUp(input, rota);
+  if (missedIds.length === 0) return [];
+  const trial = measureCatchUp(input, await generateTrial(input));
+  if (trial.favouredIds.length <= favouredIds.length) return [];
+  return [{ kind: 'missedCatchUp', playerIds: intersection(missedIds, trial.favouredIds) }];
+}
+
+/** Stage 7: explains a first plan, generated or edited by hand. It may generate several trial rotas. */
+export async function diagnoseRota(
+  input: RotaInput,
+  rota: readonly PlannedSegment[],
+  options: DiagnosisOptions,
+): Promise<Finding[]> {
+  const limit = await findFairnessLimit(input, rota, options);
+  const isCatchUpNamed = limit?.cause.rule === 'catchUp';
+  return [
+    ...(limit ? [limit] : []),
+    ...(await findMissedCatchUp(input, rota, options.generateTrial)),
+    ...listFindings(input, rota).filter((finding) => !(isCatchUpNamed && finding.kind === 'catchUp')),
   ];
 }

@@ -1,10 +1,11 @@
-import { maxBy, minBy, sortBy } from 'es-toolkit';
+import { maxBy, meanBy, minBy, partition, sortBy } from 'es-toolkit';
 import type { Position } from '@/types/player';
 import type { PlannedSegment } from '@/types/rota';
 import { getRangeMinutes } from './availability';
-import { generateRota } from './generateRota';
+import { measureCatchUp } from './catchUp';
 import { listPositionQuotas } from './quotas';
 import { DEFAULT_CHANGE_INTERVAL } from './settings';
+import { getKeeperCreditWeight } from './stages/targets';
 import { summariseRota } from './summary';
 import type { RotaInput, RotaOptions, RotaPlayer } from './types';
 
@@ -17,7 +18,11 @@ export type LimitCause =
       readonly areAlwaysOn: boolean;
     }
   | { readonly rule: 'catchUp' | 'lateArrival' | 'sharedKeepers'; readonly playerIds: string[] }
-  | { readonly rule: 'handEdits' | 'abilityBalance' | 'keeperCredit' | 'tournamentDay' | 'schedule' | 'several' };
+  /** `changedInput`: the squad, the ledger or the day's minutes are no longer those that the rota was planned from. */
+  | {
+      readonly rule:
+        'handEdits' | 'changedInput' | 'abilityBalance' | 'keeperCredit' | 'tournamentDay' | 'schedule' | 'several';
+    };
 
 /** The "constraints limit fairness" note. */
 export interface FairnessLimit {
@@ -28,6 +33,17 @@ export interface FairnessLimit {
    * `settings` is empty when regenerating is enough. Null when no rota setting is the cause.
    */
   readonly fix: { readonly settings: Partial<RotaOptions>; readonly spread: number } | null;
+}
+
+/**
+ * Resolves to the segments of `generateRota(input)`. It is asynchronous so that a screen can handle taps between the
+ * several trials that one diagnosis needs.
+ */
+export type GenerateTrial = (input: RotaInput) => Promise<readonly PlannedSegment[]>;
+
+export interface DiagnosisOptions {
+  readonly isEditedByHand: boolean;
+  readonly generateTrial: GenerateTrial;
 }
 
 /** The input with one rule removed, by a change of `settings` or else of the `input` itself. */
@@ -46,8 +62,8 @@ export function isSpreadWithinInterval(input: RotaInput, rota: readonly PlannedS
   return getLeadingSpread(input, rota) <= (input.settings.changeEvery ?? Math.max(...rota.map(getRangeMinutes)));
 }
 
-/** Finds the positions with the most slots per player who lists them. */
-function describeScarcePositions(input: RotaInput, rota: readonly PlannedSegment[]): LimitCause {
+/** Finds the positions whose players get the most minutes. */
+function findScarcePositions(input: RotaInput, rota: readonly PlannedSegment[]): LimitCause {
   const summary = summariseRota(input, rota);
   const groups = sortBy(listPositionQuotas(input), [(quota) => quota.positions.length]).map(
     ({ positions, isMember }) => ({
@@ -59,7 +75,7 @@ function describeScarcePositions(input: RotaInput, rota: readonly PlannedSegment
   );
   const scarcest = maxBy(
     groups.filter(({ members }) => members.length > 0),
-    ({ positions, members }) => input.slots.filter((position) => positions.includes(position)).length / members.length,
+    ({ members }) => meanBy(members, (member) => member.minutes),
   );
   if (!scarcest) return { rule: 'several' };
   return {
@@ -74,7 +90,7 @@ function listSettingRelaxations(input: RotaInput, rota: readonly PlannedSegment[
   const { positionMode, abilityBalance, keeperMode, keeperIds } = input.settings;
   const relaxations: Relaxation[] = [];
   if (positionMode === 'keep') {
-    relaxations.push({ cause: describeScarcePositions(input, rota), settings: { positionMode: 'cover' } });
+    relaxations.push({ cause: findScarcePositions(input, rota), settings: { positionMode: 'cover' } });
   }
   if (abilityBalance) relaxations.push({ cause: { rule: 'abilityBalance' }, settings: { abilityBalance: false } });
   if (keeperMode === 'shared' && input.slots.includes('GK')) {
@@ -89,51 +105,73 @@ function listSettingRelaxations(input: RotaInput, rota: readonly PlannedSegment[
 }
 
 /** Lists the circumstances in which unequal minutes are the fair outcome, so that there is nothing to fix. */
-function listCircumstanceRelaxations({ players, keeperCreditWeight = 1 }: RotaInput): Relaxation[] {
-  const listIds = (isMatch: (player: RotaPlayer) => unknown) => players.filter(isMatch).map((player) => player.id);
+function listCircumstanceRelaxations(input: RotaInput, rota: readonly PlannedSegment[]): Relaxation[] {
+  const { players } = input;
   const override = (fields: Partial<RotaPlayer>) => ({ players: players.map((player) => ({ ...player, ...fields })) });
-  const flaggedIds = listIds((player) => player.season?.isFlagged);
-  const lateIds = listIds((player) => player.availability?.every((window) => window.startMinute > 0));
+  const { favouredIds } = measureCatchUp(input, rota);
   const relaxations: Relaxation[] = [];
-  if (flaggedIds.length > 0) {
-    relaxations.push({ cause: { rule: 'catchUp', playerIds: flaggedIds }, input: override({ season: undefined }) });
+  if (favouredIds.length > 0) {
+    relaxations.push({ cause: { rule: 'catchUp', playerIds: favouredIds }, input: override({ season: undefined }) });
   }
-  if (lateIds.length > 0) {
-    relaxations.push({
-      cause: { rule: 'lateArrival', playerIds: lateIds },
-      input: override({ availability: undefined }),
-    });
+  if (getKeeperCreditWeight(input) < 1 && input.slots.includes('GK')) {
+    relaxations.push({ cause: { rule: 'keeperCredit' }, input: { keeperCreditWeight: 1 } });
   }
-  if (keeperCreditWeight < 1) relaxations.push({ cause: { rule: 'keeperCredit' }, input: { keeperCreditWeight: 1 } });
   if (players.some((player) => player.day)) {
     relaxations.push({ cause: { rule: 'tournamentDay' }, input: override({ day: undefined }) });
   }
   return relaxations;
 }
 
-function measureRelaxation(input: RotaInput, relaxation: Relaxation): Relaxation & { spread: number } {
-  const relaxedInput = { ...input, ...relaxation.input, settings: { ...input.settings, ...relaxation.settings } };
-  return { ...relaxation, spread: getLeadingSpread(relaxedInput, generateRota(relaxedInput).segments) };
-}
-
-/** Returns the rule whose removal lowers the spread most, or null if the spread is within one change interval. */
-export function findFairnessLimit(input: RotaInput, rota: readonly PlannedSegment[]): FairnessLimit | null {
-  if (isSpreadWithinInterval(input, rota)) return null;
-  const spread = getLeadingSpread(input, rota);
+/** Returns the relaxations to try in turn: each rule alone, then every setting together. */
+function listRuleAttempts(input: RotaInput, rota: readonly PlannedSegment[]): Relaxation[][] {
   const settingRelaxations = listSettingRelaxations(input, rota);
-  const circumstanceRelaxations = listCircumstanceRelaxations(input);
   const allSettings = settingRelaxations.reduce(
     (settings, relaxation) => ({ ...settings, ...relaxation.settings }),
     {},
   );
-  const attempts: Relaxation[][] = [
-    [{ cause: { rule: 'handEdits' }, settings: {} }],
-    [...circumstanceRelaxations, ...settingRelaxations],
+  return [
+    [...listCircumstanceRelaxations(input, rota), ...settingRelaxations],
     [{ cause: { rule: 'several' }, settings: allSettings }],
   ];
+}
+
+function isLate({ availability }: RotaPlayer): boolean {
+  return availability?.every((window) => window.startMinute > 0) ?? false;
+}
+
+function applyRelaxation(input: RotaInput, relaxation: Relaxation): RotaInput {
+  return { ...input, ...relaxation.input, settings: { ...input.settings, ...relaxation.settings } };
+}
+
+/** Returns the relaxation with the lowest spread. The first that brings it within one interval ends the search. */
+async function findBestRelaxation(input: RotaInput, relaxations: readonly Relaxation[], generateTrial: GenerateTrial) {
+  const results: (Relaxation & { spread: number })[] = [];
+  for (const relaxation of relaxations) {
+    const relaxedInput = applyRelaxation(input, relaxation);
+    const trial = await generateTrial(relaxedInput);
+    results.push({ ...relaxation, spread: getLeadingSpread(relaxedInput, trial) });
+    if (isSpreadWithinInterval(relaxedInput, trial)) break;
+  }
+  return minBy(results, (result) => result.spread);
+}
+
+/** Returns the rule whose removal lowers the spread, or null if the spread is within one change interval. */
+export async function findFairnessLimit(
+  input: RotaInput,
+  rota: readonly PlannedSegment[],
+  { isEditedByHand, generateTrial }: DiagnosisOptions,
+): Promise<FairnessLimit | null> {
+  if (isSpreadWithinInterval(input, rota)) return null;
+  const spread = getLeadingSpread(input, rota);
+  // A late arrival always widens the spread, and must not hide a rule that is unfair to the others.
+  const [latePlayers, onTimePlayers] = partition(input.players, isLate);
+  const isFairToOnTimePlayers = isSpreadWithinInterval({ ...input, players: onTimePlayers }, rota);
+  const attempts: Relaxation[][] = [
+    [{ cause: { rule: isEditedByHand ? 'handEdits' : 'changedInput' }, settings: {} }],
+    ...(isFairToOnTimePlayers ? [] : listRuleAttempts(input, rota)),
+  ];
   for (const relaxations of attempts) {
-    const results = relaxations.map((relaxation) => measureRelaxation(input, relaxation));
-    const best = minBy(results, (result) => result.spread);
+    const best = await findBestRelaxation(input, relaxations, generateTrial);
     if (!best || best.spread >= spread) continue;
     return {
       kind: 'fairnessLimit',
@@ -141,5 +179,9 @@ export function findFairnessLimit(input: RotaInput, rota: readonly PlannedSegmen
       fix: best.settings ? { settings: best.settings, spread: best.spread } : null,
     };
   }
-  return { kind: 'fairnessLimit', cause: circumstanceRelaxations[0]?.cause ?? { rule: 'several' }, fix: null };
+  const cause: LimitCause =
+    latePlayers.length > 0
+      ? { rule: 'lateArrival', playerIds: latePlayers.map((player) => player.id) }
+      : (listCircumstanceRelaxations(input, rota).at(0)?.cause ?? { rule: 'several' });
+  return { kind: 'fairnessLimit', cause, fix: null };
 }

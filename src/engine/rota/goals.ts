@@ -68,6 +68,17 @@ export function createClosenessGoal(problem: Problem, selection: Selection): Goa
   };
 }
 
+/** On a tournament day the same totals can come from even or uneven games, and a child notices the game. */
+export function createEvenGameGoal(problem: Problem, { minutes }: Selection): Goal {
+  const scale = getMeanSegmentMinutes(problem);
+  const availableMinutes = problem.input.players.map((_, player) =>
+    sumBy(problem.segments, (segment) => (segment.isAvailable[player] ? segment.minutes : 0)),
+  );
+  // The sum of squares is smallest when minutes are in proportion to `availableMinutes`.
+  const weights = availableMinutes.map((total) => (total === 0 ? 0 : problem.segments.length / (total * scale)));
+  return { scope: 'player', getCost: (player) => weights[player] * minutes[player] ** 2, stepCount: 600 };
+}
+
 /** Where minutes cannot be equal, the longer shares go to those furthest behind this season, so the gaps close. */
 export function createDeficitGoal(problem: Problem, { minutes }: Selection): Goal {
   const aheadRanks = getRanks(problem.input.players.map((player) => -(player.season?.deficitMinutes ?? 0)));
@@ -146,4 +157,19 @@ export function createSubstitutionsGoal({ input }: Problem, { roles }: Selection
     return count;
   }
   return { scope: 'player', getCost: countEntries, stepCount: 3000 };
+}
+
+/** Goal 6: a keeper who comes from the bench and returns to it makes nobody on the pitch change slot. */
+export function createKeeperHandoverGoal({ roles }: Selection): Goal {
+  function countMoves(player: number): number {
+    const playerRoles = roles[player];
+    let count = 0;
+    for (let segment = 1; segment < playerRoles.length; segment++) {
+      const previousRole = playerRoles[segment - 1];
+      const role = playerRoles[segment];
+      if (previousRole !== BENCH && role !== BENCH && previousRole !== role) count++;
+    }
+    return count;
+  }
+  return { scope: 'player', getCost: countMoves, stepCount: 1000 };
 }

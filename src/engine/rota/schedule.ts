@@ -43,11 +43,6 @@ export function getChangeMinutes(schedule: Schedule): number[] {
   return changeMinutes;
 }
 
-/** Returns the segments of a match with a bench. Throws a `UserError` past the segment limit. */
-export function getSegmentRanges(schedule: Schedule): MinuteRange[] {
-  return splitAtMinutes([0, ...getChangeMinutes(schedule), getMatchMinutes(schedule)]);
-}
-
 export interface ParsedCustomChanges {
   /** The accepted minutes together with `existingMinutes`, sorted. */
   readonly minutes: number[];

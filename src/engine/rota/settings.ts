@@ -22,6 +22,12 @@ export function listKeeperIds(players: readonly KeeperCandidate[]): string[] {
   return players.filter((player) => player.positions.includes('GK') && !player.notInGoal).map((player) => player.id);
 }
 
+/** Returns the `players` who may go in goal. Somebody must, so a mark that all of them have excludes nobody. */
+export function listEligibleKeepers<Candidate extends KeeperCandidate>(players: readonly Candidate[]): Candidate[] {
+  const unmarkedPlayers = players.filter((player) => !player.notInGoal);
+  return unmarkedPlayers.length > 0 ? unmarkedPlayers : [...players];
+}
+
 export interface KeeperChoice {
   /** In order of play. Incomplete while `mustChoose` is true. */
   readonly keeperIds: string[];
@@ -34,7 +40,7 @@ export function resolveKeepers(
   settings: Pick<RotaOptions, 'keeperMode' | 'keeperIds'>,
   players: readonly KeeperCandidate[],
 ): KeeperChoice {
-  const eligibleIds = players.filter((player) => !player.notInGoal).map((player) => player.id);
+  const eligibleIds = listEligibleKeepers(players).map((player) => player.id);
   const requiredCount = Math.min(NAMED_KEEPER_COUNTS[settings.keeperMode], eligibleIds.length);
   const chosenIds = uniq(settings.keeperIds.filter((id) => eligibleIds.includes(id))).slice(0, requiredCount);
   const suggestedIds = uniq([...chosenIds, ...listKeeperIds(players)]);

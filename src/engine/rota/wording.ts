@@ -1,4 +1,5 @@
 import type { Position } from '@/types/player';
+import { formatList } from '@/utils/labels';
 import type { Finding } from './diagnoseRota';
 import type { FairnessLimit, LimitCause } from './findFairnessLimit';
 import type { RuleViolation } from './findRuleViolations';
@@ -11,7 +12,7 @@ export interface FindingText {
   readonly fixLabel: string | null;
 }
 
-const MAX_LISTED_NAME_COUNT = 4;
+const MAX_LISTED_COUNT = 4;
 const POSITION_PHRASES: Record<Position, string> = {
   GK: 'in goal',
   DEF: 'in defence',
@@ -19,26 +20,25 @@ const POSITION_PHRASES: Record<Position, string> = {
   FWD: 'up front',
 };
 
+export const REGENERATE_LABEL = 'Plan it again';
+
 const FIX_LABELS: Partial<Record<LimitCause['rule'], string>> = {
   keepPositions: 'Let players cover other positions',
   abilityBalance: 'Turn off ability balance',
   sharedKeepers: 'Give everyone a turn in goal',
   schedule: 'Change every 5 minutes',
-  handEdits: 'Plan it again',
+  handEdits: REGENERATE_LABEL,
+  changedInput: REGENERATE_LABEL,
   several: 'Use the fairest settings',
 };
-
-function joinWords(words: readonly (string | number)[]): string {
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}` : words.join('');
-}
 
 /** Returns the players as a sentence's subject, and a function that picks the verb form that agrees with it. */
 function describePlayers(playerIds: readonly string[], getName: GetPlayerName) {
   return {
     names:
-      playerIds.length > MAX_LISTED_NAME_COUNT
+      playerIds.length > MAX_LISTED_COUNT
         ? `${playerIds.length} players`
-        : joinWords(playerIds.map((id) => getName(id))),
+        : formatList(playerIds.map((id) => getName(id))),
     agree: (singular: string, plural: string) => (playerIds.length === 1 ? singular : plural),
   };
 }
@@ -61,7 +61,7 @@ function describeCause(cause: LimitCause, getName: GetPlayerName): string {
     case 'catchUp':
       return describeCatchUp(cause.playerIds, getName);
     case 'lateArrival':
-      return `${names} ${agree('arrives', 'arrive')} late and ${agree('gets', 'get')} a fair share of the time that’s left.`;
+      return `${names} ${agree('arrives', 'arrive')} late and ${agree('shares', 'share')} only the time that’s left.`;
     case 'sharedKeepers':
       return `${names} ${agree('spends', 'each spend')} longer in goal than an equal share of the match.`;
     case 'abilityBalance':
@@ -74,6 +74,8 @@ function describeCause(cause: LimitCause, getName: GetPlayerName): string {
       return 'There are too few changes to share the minutes evenly.';
     case 'handEdits':
       return 'Your swaps have made the minutes less even.';
+    case 'changedInput':
+      return 'The squad or their minutes have changed since this was planned.';
     case 'several':
       return 'Together, these settings keep some players on for longer than others.';
   }
@@ -81,7 +83,9 @@ function describeCause(cause: LimitCause, getName: GetPlayerName): string {
 
 function describeLimit({ cause, fix }: FairnessLimit, getName: GetPlayerName): FindingText {
   const fixLabel = fix ? (FIX_LABELS[cause.rule] ?? null) : null;
-  return { title: 'Constraints limit fairness', message: describeCause(cause, getName), fixLabel };
+  const canBeFairer = cause.rule === 'handEdits' || cause.rule === 'changedInput';
+  const title = canBeFairer ? 'This rota could be fairer' : 'Constraints limit fairness';
+  return { title, message: describeCause(cause, getName), fixLabel };
 }
 
 function createNote(title: string, message: string): FindingText {
@@ -95,6 +99,22 @@ export function describeFinding(finding: Finding, getName: GetPlayerName): Findi
       return describeLimit(finding, getName);
     case 'catchUp':
       return createNote('Catching up', describeCatchUp(finding.playerIds, getName));
+    case 'missedCatchUp':
+      return {
+        title: 'Still behind',
+        message: `${names} ${agree('is', 'are')} behind on minutes this season and ${agree('gets', 'get')} no extra time in this rota.`,
+        fixLabel: REGENERATE_LABEL,
+      };
+    case 'tooLate':
+      return createNote(
+        'Too late to come on',
+        `${names} ${agree('arrives', 'arrive')} after the last change. Add a later one in the rota settings.`,
+      );
+    case 'markedKeeper':
+      return createNote(
+        'Someone has to go in goal',
+        `${names} ${agree('goes', 'go')} in goal, as everyone there is marked “not in goal”.`,
+      );
     case 'unlistedSlot':
       return createNote(
         'Filling a gap',
@@ -104,9 +124,9 @@ export function describeFinding(finding: Finding, getName: GetPlayerName): Findi
       return createNote('Out of position', `${names} ${agree('plays', 'play')} out of position rather than miss out.`);
     case 'abilityFloor': {
       const when =
-        finding.minutes.length > MAX_LISTED_NAME_COUNT
+        finding.minutes.length > MAX_LISTED_COUNT
           ? 'for much of the match'
-          : `at minute ${joinWords(finding.minutes)}`;
+          : `at minute ${formatList(finding.minutes.map(String))}`;
       return createNote(
         'Ability balance gives way',
         `Keepers and positions come first, so fewer of your strongest players are on ${when}.`,
@@ -118,6 +138,14 @@ export function describeFinding(finding: Finding, getName: GetPlayerName): Findi
       return createNote('Playing short', `You’re ${count} short${until}, so the gap is left furthest forward.`);
     }
   }
+}
+
+export function describeUnderHalf(playerIds: readonly string[], getName: GetPlayerName): FindingText {
+  const { names, agree } = describePlayers(playerIds, getName);
+  return createNote(
+    'Under half the match',
+    `${names} ${agree('gets', 'get')} less than half of the time they’re here for. The FA recommends at least 50%.`,
+  );
 }
 
 /** Words a broken rule, for the note after a swap by hand. */

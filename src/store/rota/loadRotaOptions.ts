@@ -57,6 +57,7 @@ export function fitRotaOptions(
   return {
     ...options,
     keeperIds: resolveKeepers(options, presentPlayers).keeperIds,
+    changeEvery: options.changeEvery === null ? null : Math.min(options.changeEvery, fixture.halfLength),
     customChanges: options.customChanges?.filter((minute) => minute < getMatchMinutes(fixture)) ?? null,
   };
 }

@@ -1,6 +1,5 @@
 import { keyBy } from 'es-toolkit';
 import { selectFixturePlayers } from '@/database/queries/availability';
-import { selectFixture } from '@/database/queries/fixtures';
 import { selectPlayers } from '@/database/queries/players';
 import { selectRota } from '@/database/queries/rotas';
 import { selectPlannedSegments } from '@/database/queries/rotaSegments';
@@ -57,10 +56,9 @@ async function selectNamedPlayers(
     }));
 }
 
-export async function loadRotaPlan(connection: SqlConnection, fixtureId: string): Promise<RotaPlan> {
-  const fixture = await selectFixture(connection, fixtureId);
-  const rota = await selectRota(connection, fixtureId);
-  const segments = await selectPlannedSegments(connection, fixtureId);
+export async function loadRotaPlan(connection: SqlConnection, fixture: Fixture): Promise<RotaPlan> {
+  const rota = await selectRota(connection, fixture.id);
+  const segments = await selectPlannedSegments(connection, fixture.id);
   const players = isAwaitingKickOff(fixture)
     ? await selectFixturePlayers(connection, fixture)
     : await selectNamedPlayers(connection, fixture, segments);

@@ -1,5 +1,5 @@
 import { differenceWith, isEqual } from 'es-toolkit';
-import { selectFixture } from '@/database/queries/fixtures';
+import { selectFixture, selectFixtureOrNull } from '@/database/queries/fixtures';
 import { upsertRota } from '@/database/queries/rotas';
 import { upsertRotaSegments } from '@/database/queries/rotaSegments';
 import type { SqlConnection } from '@/database/SqlConnection';
@@ -30,7 +30,8 @@ export interface RotaState {
   plan: RotaPlan | null;
   /** The rows of `plan` as they were before each swap, oldest first. */
   undoStack: RotaRows[];
-  loadPlan(fixtureId: string): Promise<void>;
+  /** Resolves to false if the fixture has been deleted. */
+  loadPlan(fixtureId: string): Promise<boolean>;
   /** Generates the fixture's rota and replaces any earlier one, swaps included. */
   generatePlan(fixtureId: string, overrides?: PlanOverrides): Promise<void>;
   /** Saves the swap even if it breaks a rule, because the coach decides, and returns the rules that it newly breaks. */
@@ -53,12 +54,17 @@ export const rotaStore: StoreDefinition<RotaState> = (store, { database, service
   undoStack: [],
 
   async loadPlan(fixtureId) {
-    const plan = await database.read((connection) => loadRotaPlan(connection, fixtureId));
+    const plan = await database.read(async (connection) => {
+      const fixture = await selectFixtureOrNull(connection, fixtureId);
+      return fixture && loadRotaPlan(connection, fixture);
+    });
     const previous = store.getState();
     // An unchanged plan keeps its identity, so that the preview neither redraws its grid nor repeats its diagnosis.
-    if (isEqual(plan, previous.plan)) return;
-    const undoStack = previous.undoStack.filter(({ segment }) => plan.segments.some(({ id }) => id === segment.id));
-    store.setState({ plan, undoStack });
+    if (!isEqual(plan, previous.plan)) {
+      const undoStack = previous.undoStack.filter(({ segment }) => plan?.segments.some(({ id }) => id === segment.id));
+      store.setState({ plan, undoStack });
+    }
+    return plan !== null;
   },
 
   async generatePlan(fixtureId, overrides) {

@@ -76,6 +76,11 @@ describe('tournament day', () => {
     expect(getSpread(Object.values(totals).map((total) => total.minutes))).toBeLessThanOrEqual(5);
   });
 
+  test('no game is more uneven than the day totals need', () => {
+    const { games } = planTournamentDay(buildGames(1, 15));
+    expect(games.map(({ segments }) => getSpread(listMinutes(segments, 8)))).toEqual([5, 5, 5, 5, 5]);
+  });
+
   test('turns in goal spread over the day', () => {
     const { totals } = planTournamentDay(buildGames(1, 10));
     expect(getSpread(Object.values(totals).map((total) => total.keeperMinutes))).toBe(5);

@@ -77,6 +77,16 @@ describe('keepers', () => {
     ]);
   });
 
+  test('moves nobody on the pitch for a turn in goal when the bench allows', () => {
+    const moves = SEEDS.flatMap((seed) => listChanges(planRota({ seed })).flatMap((change) => change.moves));
+    expect(moves.length / SEEDS.length).toBeLessThanOrEqual(1);
+  });
+
+  test('shares the turns when everyone is marked not in goal', () => {
+    const players = buildPlayers(10).map((player) => ({ ...player, notInGoal: true }));
+    expect(uniq(listKeepers(planRota({ players })))).toHaveLength(10);
+  });
+
   test('keeps a player marked not in goal out of goal', () => {
     expect(listKeepers(planRota({ players: buildPlayers(10, { p3: { notInGoal: true } }) }))).not.toContain('p3');
   });

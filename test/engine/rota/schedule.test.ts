@@ -1,4 +1,4 @@
-import { getChangeMinutes, getSegmentRanges, parseCustomChanges } from '@/engine/rota/schedule';
+import { getChangeMinutes, parseCustomChanges } from '@/engine/rota/schedule';
 
 const buildSchedule = (changeEvery: number, halves = 2, halfLength = 25) => ({
   halves,
@@ -16,11 +16,11 @@ test('ignores custom minutes left over from a longer match', () => {
 });
 
 test('accepts 48 segments', () => {
-  expect(getSegmentRanges(buildSchedule(5, 4, 60))).toHaveLength(48);
+  expect(getChangeMinutes(buildSchedule(5, 4, 60))).toHaveLength(47);
 });
 
 test('refuses 49 segments and names the limit', () => {
-  expect(() => getSegmentRanges(buildSchedule(1, 1, 49))).toThrow('the limit is 48');
+  expect(() => getChangeMinutes(buildSchedule(1, 1, 49))).toThrow('the limit is 48');
 });
 
 describe('parseCustomChanges', () => {

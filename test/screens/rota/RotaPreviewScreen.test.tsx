@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { upsertAvailability } from '@/database/queries/availability';
+import { upsertPlayers } from '@/database/queries/players';
 import type { Position } from '@/types/player';
 import { buildAvailability, buildRotaSettings, buildSquad } from '../../builders';
 import {
@@ -41,6 +42,22 @@ test('an out-of-date rota cannot start until it is planned again', async () => {
   expect(getMinutesByName()).not.toHaveProperty('Amara');
 });
 
+test('"Change who’s playing" leads to the checklist', async () => {
+  const app = await openRotaPreview();
+  await pressText(app, 'Change who’s playing');
+  expect(await screen.findByText('Who’s playing?')).toBeVisible();
+});
+
+test('the rota closes when its fixture is deleted on the screen above', async () => {
+  const app = await openRotaPreview();
+  await app.restartApp();
+  await pressButton(app, 'View rota');
+  await pressText(app, 'Change who’s playing');
+  await pressButton(app, 'Delete fixture');
+  await pressButton(app, 'Delete for good');
+  expect(await screen.findByText('Add your first fixture')).toBeVisible();
+});
+
 test('the rota is read-only after kick-off', async () => {
   const app = await openRotaPreview();
   await pressButton(app, 'Start match');
@@ -62,6 +79,13 @@ describe('swaps', () => {
     const [offName, onName] = await swapStartingCells(app, ['Forward', 'bench']);
     expect(await screen.findByLabelText('Spread: 10 min')).toBeVisible();
     expect(getMinutesByName()).toMatchObject({ [offName]: 30, [onName]: 40 });
+  });
+
+  test('the selection ends at the second tap, before the swap is saved', async () => {
+    const app = await openRotaPreview();
+    app.services.sqlite.fillDisk();
+    await swapStartingCells(app, ['Forward', 'bench']);
+    expect(screen.queryByText(/^Tap another player/)).toBeNull();
   });
 
   test('Undo takes a swap back', async () => {
@@ -121,6 +145,18 @@ describe('"Try another"', () => {
     expect(listCells()).not.toEqual(cells);
   });
 
+  test('asks for a keeper when the chosen one has since been marked "not in goal"', async () => {
+    const app = await openRotaPreview({ rotaSettings: [SINGLE_KEEPER] });
+    await upsertPlayers(
+      await app.services.openConnection(),
+      buildSquad(1, () => ({ notInGoal: true })),
+    );
+    await app.restartApp();
+    await pressButton(app, 'View rota');
+    await pressButton(app, 'Try another');
+    expect(await screen.findByText('Nobody playing is listed as a keeper. Choose one:')).toBeVisible();
+  });
+
   test('keeps swaps unless the coach agrees to replace them', async () => {
     const app = await openRotaPreview();
     await swapStartingCells(app, ['Forward', 'bench']);
@@ -150,6 +186,21 @@ describe('notes', () => {
 
     expect(await screen.findByLabelText('Outfield spread: 5 min')).toBeVisible();
     expect(screen.queryByText('Constraints limit fairness')).toBeNull();
+  });
+
+  test('a second note shows only on request', async () => {
+    const app = await openRotaPreview({ players: buildSquad(20, (index) => ({ positions: index < 2 ? ['GK'] : [] })) });
+    await screen.findByText('Give everyone a turn in goal');
+    expect(screen.queryByText('Under half the match')).toBeNull();
+    await pressButton(app, '1 more note');
+    expect(screen.getByText('Under half the match')).toBeVisible();
+  });
+
+  test('a note that a swap adds is listed apart from the earlier notes', async () => {
+    const app = await openRotaPreview({ players: buildSquad(16), rotaSettings: [SINGLE_KEEPER] });
+    await swapStartingCells(app, ['Goalkeeper', 'Forward']);
+    await screen.findByText('A swap breaks a rule');
+    expect(screen.getByText('Under half the match')).toBeVisible();
   });
 
   test('children who get less than half of the match are counted', async () => {

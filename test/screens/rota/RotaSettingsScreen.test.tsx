@@ -51,6 +51,12 @@ describe('keepers', () => {
     expect(screen.queryByRole('checkbox', { name: 'Amara' })).toBeNull();
   });
 
+  test('everyone is offered when all are marked "not in goal"', async () => {
+    const app = await openRotaSettings({ players: buildSquad(10, () => ({ notInGoal: true })) });
+    await chooseOption(app, 'One keeper');
+    expect(screen.getByRole('checkbox', { name: 'Amara' })).toBeVisible();
+  });
+
   test('a formation without a keeper has no keeper choice', async () => {
     await openRotaSettings({ fixtures: [buildFixture({ format: 3, formationId: '3v3-1-2' })] });
     expect(screen.getByText('The 1-2 formation has no keeper, so everyone plays outfield.')).toBeVisible();
@@ -75,7 +81,7 @@ describe('changes', () => {
     expect(await screen.findByText('Minute 50 isn’t during the match. Use 1 to 49.')).toBeVisible();
   });
 
-  test('a look at regular changes keeps the coach’s own minutes', async () => {
+  test('switching to regular changes and back keeps the coach’s own minutes', async () => {
     const app = await openRotaSettings();
     await chooseOption(app, 'My own minutes');
     await app.user.paste(screen.getByLabelText('Change minutes'), '12');

@@ -40,7 +40,7 @@ function buildHistory(...history: Partial<RotaSettings>[]): SeedData {
 }
 
 describe('settings', () => {
-  test('a first rota shares the gloves between two listed keepers', async () => {
+  test('a first rota defaults to shared mode with two listed keepers', async () => {
     expect((await loadInput({})).settings).toMatchObject({ keeperMode: 'shared', keeperIds: ['player-1', 'player-2'] });
   });
 
@@ -58,6 +58,10 @@ describe('settings', () => {
   test('inherited minutes beyond a shorter match are dropped', async () => {
     const { settings } = await loadInput(buildHistory({ changeEvery: null, customChanges: [10, 50, 60] }));
     expect(settings.customChanges).toEqual([10]);
+  });
+
+  test('an inherited interval is at most the length of a half', async () => {
+    expect((await loadInput(buildHistory({ changeEvery: 35 }))).settings.changeEvery).toBe(25);
   });
 
   test('everyone takes a turn while one of the two keepers is absent', async () => {

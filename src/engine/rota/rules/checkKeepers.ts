@@ -2,6 +2,7 @@ import { countBy } from 'es-toolkit';
 import type { PlannedSegment } from '@/types/rota';
 import { isAvailableThroughout, listAvailability } from '../availability';
 import { findKeeperId } from '../changes';
+import { listEligibleKeepers } from '../settings';
 import { createNamedKeeperLookup } from '../stages/keepers';
 import { getSpread } from '../summary';
 import type { RotaInput } from '../types';
@@ -28,7 +29,7 @@ function checkNamedKeepers(input: RotaInput, segments: readonly PlannedSegment[]
 /** Turns can only be equal among players who are there throughout, so arrivals and departures excuse uneven ones. */
 function checkKeeperTurns(input: RotaInput, segments: readonly PlannedSegment[]): RuleDeparture[] {
   const keeperIds = segments.flatMap((segment) => findKeeperId(segment.assignments) ?? []);
-  const eligibleCount = input.players.filter((player) => !player.notInGoal).length;
+  const eligibleCount = listEligibleKeepers(input.players).length;
   const turnLengths = Object.values(countBy(keeperIds, (id) => id));
   const turnCount = keeperIds.filter((id, index) => id !== keeperIds[index - 1]).length;
   const isEven =

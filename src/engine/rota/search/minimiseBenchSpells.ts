@@ -88,7 +88,7 @@ export function minimiseBenchSpells(search: Search, allowanceMinutes: number): v
   const lowerBound = getBenchLowerBound(problem);
   const { highest } = getDeviationRange(problem, selection);
   // A shared keeper, for one, has too few minutes left outside goal to break up the other half.
-  const canEveryoneAfford = (maxMinutes: number) =>
+  const isReachable = (maxMinutes: number) =>
     problem.targets.every(
       (target, player) =>
         !target.isRotating ||
@@ -98,7 +98,7 @@ export function minimiseBenchSpells(search: Search, allowanceMinutes: number): v
   const lastStep = search.stepCount + STEP_COUNT;
   while (search.stepCount < lastStep) {
     const maxMinutes = spells.getLongestMinutes() - 1;
-    if (maxMinutes < lowerBound || !canEveryoneAfford(maxMinutes)) break;
+    if (maxMinutes < lowerBound || !isReachable(maxMinutes)) break;
     const savedRoles = selection.copyRoles();
     const overrunCount = search.minimise(spells.createGoal(maxMinutes, lastStep - search.stepCount));
     // Fewer overruns can mean a longer one.

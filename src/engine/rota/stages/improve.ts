@@ -2,9 +2,11 @@ import {
   createCatchUpGoal,
   createClosenessGoal,
   createDeficitGoal,
+  createEvenGameGoal,
   createEveryonePlaysGoal,
   createFairStartGoal,
   createHardRulesGoal,
+  createKeeperHandoverGoal,
   createListedPositionsGoal,
   createStrongestRestGoal,
   createStrongLineupGoal,
@@ -38,12 +40,14 @@ export function improveSelection(problem: Problem, selection: Selection, random:
   const search = new Search(problem, selection, random);
   if (!search.hasMoves()) return;
   const hasSeason = players.some((player) => player.season);
+  const hasEarlierGames = !problem.input.replan && players.some((player) => player.day);
   const longestSegmentMinutes = Math.max(...problem.segments.map((segment) => segment.minutes));
 
   enforceHardRules(search);
   if (hasSeason) search.minimise(createCatchUpGoal(problem, selection));
   minimiseSpread(search);
   search.minimise(createClosenessGoal(problem, selection));
+  if (hasEarlierGames) search.minimise(createEvenGameGoal(problem, selection));
   if (hasSeason) search.minimise(createDeficitGoal(problem, selection));
   if (settings.strongStart || settings.strongFinish) search.minimise(createStrongLineupGoal(problem, selection));
   if (hasSeason) search.minimise(createFairStartGoal(problem, selection));
@@ -51,4 +55,7 @@ export function improveSelection(problem: Problem, selection: Selection, random:
   minimiseBenchSpells(search, settings.fewerChanges ? longestSegmentMinutes : 0);
   if (settings.fewerChanges) search.minimise(createSubstitutionsGoal(problem, selection));
   if (settings.positionMode === 'cover') search.minimise(createListedPositionsGoal(selection));
+  if (settings.keeperMode === 'everyone' && settings.positionMode !== 'rotate') {
+    search.minimise(createKeeperHandoverGoal(selection));
+  }
 }

@@ -3,7 +3,7 @@ import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { containsMinute } from '../availability';
 import { findAssignment, findKeeperId } from '../changes';
 import type { Random } from '../random';
-import { resolveKeepers } from '../settings';
+import { listEligibleKeepers, resolveKeepers } from '../settings';
 import { getKeeperMinutes } from '../summary';
 import type { RotaInput, RotaPlayer } from '../types';
 import { getLatestLineup, getScheduledMinutes, type Segment } from './segments';
@@ -119,9 +119,10 @@ function planTurns(context: KeeperContext): Keepers {
   let keeper = context.currentKeeper;
   let turnLength = countCurrentTurnLength(context);
   let remainingLength = segments.filter((segment) => !segment.isContinuation).length;
+  const eligiblePlayers = listEligibleKeepers(input.players);
   let waiting = queue.filter((index) => {
     const player = input.players[index];
-    return index !== keeper && !player.notInGoal && getElapsedKeeperMinutes(input, player) === 0;
+    return index !== keeper && eligiblePlayers.includes(player) && getElapsedKeeperMinutes(input, player) === 0;
   });
   return segments.map((segment, segmentIndex) => {
     if (segment.slots.length === 0) return NO_KEEPER;

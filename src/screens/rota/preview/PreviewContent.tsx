@@ -1,8 +1,9 @@
-import { partition } from 'es-toolkit';
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { Notice, screenStyles, SegmentedControl, Text } from '@/components/ui';
+import { Icon, ListCard, ListRow, Notice, screenStyles, SegmentedControl, Text } from '@/components/ui';
 import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { isSpreadWithinInterval } from '@/engine/rota/findFairnessLimit';
 import type { RotaOptions } from '@/engine/rota/types';
@@ -11,10 +12,11 @@ import { spacing } from '@/theme';
 import { ChangesView } from './ChangesView';
 import { RotaGrid } from './grid/RotaGrid';
 import { MinutesBars } from './MinutesBars';
+import { NotesCard } from './NotesCard';
 import { PitchView } from './PitchView';
 import type { RotaViewProps } from './RotaViewProps';
 import { SummaryCard } from './SummaryCard';
-import { useRotaNotes, type RotaNote } from './useRotaNotes';
+import { useRotaNotes } from './useRotaNotes';
 
 const VIEW_OPTIONS = [
   { value: 'grid', label: 'Grid' },
@@ -28,6 +30,20 @@ const SWAP_HINTS: Partial<Record<ViewName, string>> = {
   pitch: 'To swap two players, tap one and then the other.',
 };
 
+function AvailabilityLink({ fixtureId }: { fixtureId: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        title="Change who’s playing"
+        subtitle="If someone drops out, turns up or is running late."
+        leading={<Icon icon={Users} colour="accent" />}
+        onPress={() => navigation.navigate('FixtureDetail', { fixtureId }, { pop: true })}
+      />
+    </ListCard>
+  );
+}
+
 interface PreviewContentProps extends RotaViewProps {
   onApplyFix(settings: Partial<RotaOptions>): void;
 }
@@ -35,7 +51,7 @@ interface PreviewContentProps extends RotaViewProps {
 export function PreviewContent({ onApplyFix, ...viewProps }: PreviewContentProps): ReactElement {
   const { plan, summary, getName, actions } = viewProps;
   const [viewName, setViewName] = useState<ViewName>('grid');
-  const [swapNotes, planNotes] = partition(useRotaNotes(plan, summary, getName), (note) => note.isFromSwaps);
+  const { planNotes, swapNotes } = useRotaNotes(viewProps);
   const isEven = useMemo(() => isSpreadWithinInterval(plan.input, plan.segments), [plan]);
 
   const scrollY = useSharedValue(0);
@@ -46,11 +62,6 @@ export function PreviewContent({ onApplyFix, ...viewProps }: PreviewContentProps
   function showView(nextViewName: ViewName): void {
     actions?.selectCell(null);
     setViewName(nextViewName);
-  }
-
-  function renderNote({ tone, title, message, fix }: RotaNote): ReactElement {
-    const action = fix && { label: fix.label, onPress: () => onApplyFix(fix.settings) };
-    return <Notice key={message} tone={tone} title={title} message={message} action={action} />;
   }
 
   return (
@@ -64,7 +75,7 @@ export function PreviewContent({ onApplyFix, ...viewProps }: PreviewContentProps
         {plan.status === 'locked' && (
           <Notice tone="accent" message="This is the plan as it stood at kick-off, so it can’t be changed." />
         )}
-        {planNotes.map(renderNote)}
+        <NotesCard notes={planNotes} onApplyFix={onApplyFix} />
         <SegmentedControl label="View" options={VIEW_OPTIONS} value={viewName} onChange={showView} />
       </View>
       <View style={styles.body}>
@@ -76,8 +87,9 @@ export function PreviewContent({ onApplyFix, ...viewProps }: PreviewContentProps
             {SWAP_HINTS[viewName]}
           </Text>
         )}
-        {swapNotes.map(renderNote)}
+        <NotesCard notes={swapNotes} onApplyFix={onApplyFix} />
         <MinutesBars summary={summary} matchMinutes={getMatchMinutes(plan.fixture)} getName={getName} />
+        {actions && <AvailabilityLink fixtureId={plan.fixture.id} />}
       </View>
     </Animated.ScrollView>
   );

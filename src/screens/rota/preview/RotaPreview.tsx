@@ -10,7 +10,7 @@ import { getFormation } from '@/engine/formations';
 import { summariseRota } from '@/engine/rota/summary';
 import { createNameLookup } from '@/engine/share/planWording';
 import { useAppStore } from '@/store/core/hooks';
-import type { RotaPlan } from '@/store/rota/loadRotaPlan';
+import { mustChooseKeeper, type RotaPlan } from '@/store/rota/loadRotaPlan';
 import { rotaStore, type PlanOverrides } from '@/store/rota/rotaStore';
 import { useConfirmReplacement } from '../useRotaPlan';
 import { PreviewContent } from './PreviewContent';
@@ -39,14 +39,16 @@ export function RotaPreview({ plan }: { plan: RotaPlan }): ReactElement {
 
   const generate = useAction((overrides: PlanOverrides) => generatePlan(fixture.id, overrides));
 
-  async function replaceRota(overrides: PlanOverrides): Promise<void> {
-    finishEditing();
-    if (await confirmReplacement()) generate.run(overrides);
-  }
-
   function openSettings(): void {
     finishEditing();
     navigation.navigate('RotaSettings', { fixtureId: fixture.id });
+  }
+
+  async function replaceRota(overrides: PlanOverrides): Promise<void> {
+    // A chosen keeper may have been marked not in goal since the rota was planned.
+    if (mustChooseKeeper({ ...input, ...overrides })) return openSettings();
+    finishEditing();
+    if (await confirmReplacement()) generate.run(overrides);
   }
 
   const headerActions = (

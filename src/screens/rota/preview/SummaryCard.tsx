@@ -56,7 +56,7 @@ export function SummaryCard({ summary, keeperText, isEven }: SummaryCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingVertical: 10 },
   spread: { alignItems: 'center' },
   figure: { marginVertical: -4 },
   text: { flex: 1 },

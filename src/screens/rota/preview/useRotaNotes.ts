@@ -1,74 +1,101 @@
-import { uniq } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
-import { diagnoseRota, type Finding } from '@/engine/rota/diagnoseRota';
+import { partition, sortBy, uniq } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { listFindings, type Finding } from '@/engine/rota/diagnoseRota';
+import { isSpreadWithinInterval } from '@/engine/rota/findFairnessLimit';
 import { findRuleViolations } from '@/engine/rota/findRuleViolations';
-import type { RotaSummary } from '@/engine/rota/summary';
 import type { GetPlayerName, RotaOptions } from '@/engine/rota/types';
-import { describeFinding, describeViolation } from '@/engine/rota/wording';
-import type { RotaPlan } from '@/store/rota/loadRotaPlan';
-import { formatList } from '@/utils/labels';
+import { describeFinding, describeUnderHalf, describeViolation, REGENERATE_LABEL } from '@/engine/rota/wording';
+import { useAppStore } from '@/store/core/hooks';
+import { rotaStore } from '@/store/rota/rotaStore';
+import type { RotaViewProps } from './RotaViewProps';
+import { useDiagnosis } from './useDiagnosis';
 
-/** Lets the screen finish painting and sliding in before the diagnosis occupies the JavaScript thread. */
-const DIAGNOSIS_DELAY_MS = 350;
-const MAX_LISTED_COUNT = 4;
+const MAX_VIOLATION_COUNT = 3;
+const WARNING_KINDS: readonly Finding['kind'][] = ['shortSide', 'tooLate', 'markedKeeper'];
 
 export interface RotaNote {
+  kind: Finding['kind'] | 'violation' | 'underHalf';
   tone: 'accent' | 'warning';
   title: string;
   message: string;
-  /** A note that swaps cause stands below the grid, so that the cells do not move between taps. */
-  isFromSwaps: boolean;
+  /** Regenerates the rota with `settings` merged into its own. */
   fix?: { label: string; settings: Partial<RotaOptions> };
 }
 
+/** Reserves the room of the fairness note while its cause is diagnosed, so that the grid does not jump. */
+const PENDING_LIMIT_NOTE: RotaNote = {
+  kind: 'fairnessLimit',
+  tone: 'accent',
+  title: 'The minutes aren’t even',
+  message: 'Working out why, and whether another setting would be fairer…',
+};
+
+type NoteSource = Pick<RotaViewProps, 'plan' | 'summary' | 'getName'>;
+
 function toFindingNote(finding: Finding, getName: GetPlayerName): RotaNote {
   const { title, message, fixLabel } = describeFinding(finding, getName);
-  const limit = finding.kind === 'fairnessLimit' ? finding : null;
-  const isWarning = limit ? limit.fix !== null : finding.kind === 'shortSide';
+  const settings = (finding.kind === 'fairnessLimit' && finding.fix?.settings) || {};
+  const fix = fixLabel === null ? undefined : { label: fixLabel, settings };
   return {
-    tone: isWarning ? 'warning' : 'accent',
+    kind: finding.kind,
+    tone: fix || WARNING_KINDS.includes(finding.kind) ? 'warning' : 'accent',
     title,
     message,
-    isFromSwaps: limit?.cause.rule === 'handEdits',
-    fix: limit?.fix && fixLabel ? { label: fixLabel, settings: limit.fix.settings } : undefined,
+    fix,
   };
 }
 
-function listViolationNotes(plan: RotaPlan, getName: GetPlayerName): RotaNote[] {
-  const messages = uniq(
-    findRuleViolations(plan.input, plan.segments).map((violation) => describeViolation(violation, getName)),
+function listPendingNotes({ plan: { input, segments }, getName }: NoteSource): RotaNote[] {
+  return [
+    ...(isSpreadWithinInterval(input, segments) ? [] : [PENDING_LIMIT_NOTE]),
+    ...listFindings(input, segments).map((finding) => toFindingNote(finding, getName)),
+  ];
+}
+
+function listViolationNotes({ plan, getName }: NoteSource): RotaNote[] {
+  const violations = findRuleViolations(plan.input, plan.segments);
+  if (violations.length === 0) return [];
+  const messages = uniq(violations.map((violation) => describeViolation(violation, getName)));
+  const note = {
+    kind: 'violation',
+    tone: 'warning',
+    message: messages.slice(0, MAX_VIOLATION_COUNT).join('\n'),
+  } as const;
+  return plan.rota?.editedByHand
+    ? [{ ...note, title: 'A swap breaks a rule' }]
+    : [{ ...note, title: 'The squad has changed', fix: { label: REGENERATE_LABEL, settings: {} } }];
+}
+
+function listUnderHalfNotes({ summary: { underHalfPlayerIds }, getName }: NoteSource): RotaNote[] {
+  if (underHalfPlayerIds.length === 0) return [];
+  const { title, message } = describeUnderHalf(underHalfPlayerIds, getName);
+  return [{ kind: 'underHalf', tone: 'warning', title, message }];
+}
+
+/** Lists the notes with the most useful first: those with a fix, then the other warnings. */
+function listNotes(source: NoteSource, findings: readonly Finding[] | null): RotaNote[] {
+  if (source.plan.status !== 'ready') return [];
+  const notes = [
+    ...listViolationNotes(source),
+    ...(findings?.map((finding) => toFindingNote(finding, source.getName)) ?? listPendingNotes(source)),
+    ...listUnderHalfNotes(source),
+  ];
+  return sortBy(notes, [(note) => Number(!note.fix), (note) => Number(note.tone !== 'warning')]);
+}
+
+/**
+ * Returns what the coach should know about a rota that is ready to start. `swapNotes` are those that swaps on this
+ * screen have added. They belong below the grid, so that its cells do not move between taps.
+ */
+export function useRotaNotes({ plan, summary, getName }: NoteSource): { planNotes: RotaNote[]; swapNotes: RotaNote[] } {
+  const findings = useDiagnosis(plan);
+  const notes = useMemo(() => listNotes({ plan, summary, getName }, findings), [plan, summary, getName, findings]);
+  const hasSwaps = useAppStore(rotaStore, (state) => state.undoStack.length > 0);
+  const [notesBeforeSwaps, setNotesBeforeSwaps] = useState(notes);
+  if (!hasSwaps && notesBeforeSwaps !== notes) setNotesBeforeSwaps(notes);
+  const [swapNotes, planNotes] = partition(
+    notes,
+    (note) => hasSwaps && !notesBeforeSwaps.some(({ kind }) => kind === note.kind),
   );
-  if (messages.length === 0) return [];
-  const isFromSwaps = plan.rota?.editedByHand ?? false;
-  const title = isFromSwaps ? 'A swap breaks a rule' : 'The squad has changed since this was planned';
-  return [{ tone: 'warning', title, message: messages.slice(0, MAX_LISTED_COUNT).join('\n'), isFromSwaps }];
-}
-
-function listUnderHalfNotes({ underHalfPlayerIds }: RotaSummary, getName: GetPlayerName): RotaNote[] {
-  const playerCount = underHalfPlayerIds.length;
-  if (playerCount === 0) return [];
-  const names =
-    playerCount > MAX_LISTED_COUNT ? `${playerCount} players` : formatList(underHalfPlayerIds.map((id) => getName(id)));
-  const message = `${names} ${playerCount === 1 ? 'gets' : 'get'} less than half of the time they’re here for. The FA recommends at least 50% for every child.`;
-  return [{ tone: 'warning', title: 'Under half the match', message, isFromSwaps: false }];
-}
-
-/** Returns what the coach should know about a rota that is ready to start. The slower checks arrive after the paint. */
-export function useRotaNotes(plan: RotaPlan, summary: RotaSummary, getName: GetPlayerName): RotaNote[] {
-  const [diagnosis, setDiagnosis] = useState<{ version?: number; notes: RotaNote[] }>({ notes: [] });
-
-  useEffect(() => {
-    if (plan.status !== 'ready') return;
-    const timer = setTimeout(() => {
-      const findingNotes = diagnoseRota(plan.input, plan.segments).map((finding) => toFindingNote(finding, getName));
-      setDiagnosis({ version: plan.rota?.version, notes: [...listViolationNotes(plan, getName), ...findingNotes] });
-    }, DIAGNOSIS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [plan, getName]);
-
-  return useMemo(() => {
-    if (plan.status !== 'ready') return [];
-    const diagnosedNotes = diagnosis.version === plan.rota?.version ? diagnosis.notes : [];
-    return [...listUnderHalfNotes(summary, getName), ...diagnosedNotes];
-  }, [plan, summary, getName, diagnosis]);
+  return { planNotes, swapNotes };
 }

@@ -21,7 +21,7 @@ export interface SwapActions {
   undoSwap(): void;
 }
 
-/** Two players can change places when they differ and at least one of them is on the pitch. */
+/** Two players can swap when they differ and at least one of them is on the pitch. */
 export function canSwap({ assignments }: PlannedSegment, playerIds: PlayerSwap['playerIds']): boolean {
   return playerIds[0] !== playerIds[1] && playerIds.some((playerId) => findAssignment(assignments, playerId));
 }
@@ -64,8 +64,9 @@ export function useSwapActions(getName: GetPlayerName): { selectedCell: Cell | n
 
   const swapPlayers = useCallback(
     (swap: PlayerSwap) => {
+      // Cleared before the write, or a tap during it would swap the selected player a second time.
+      selectCell(null);
       saveSwap(swap).then(([violation]) => {
-        selectCell(null);
         haptics.play('selection');
         const [firstName, secondName] = swap.playerIds.map((playerId) => getName(playerId));
         showToast({

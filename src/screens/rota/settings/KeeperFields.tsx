@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Section, SegmentedControl, Text, type Option } from '@/components/ui';
-import { listKeeperIds, NAMED_KEEPER_COUNTS, resolveKeepers } from '@/engine/rota/settings';
+import { listEligibleKeepers, listKeeperIds, NAMED_KEEPER_COUNTS, resolveKeepers } from '@/engine/rota/settings';
 import { createNameLookup } from '@/engine/share/planWording';
 import type { Player } from '@/types/player';
 import type { KeeperMode } from '@/types/rota';
@@ -42,7 +42,7 @@ function KeeperPicker(props: KeeperPickerProps): ReactElement {
   const keeperCount = NAMED_KEEPER_COUNTS[keeperMode];
   const listedIds = listKeeperIds(players);
   const [isExpanded, setIsExpanded] = useState(false);
-  const eligiblePlayers = players.filter((player) => !player.notInGoal);
+  const eligiblePlayers = listEligibleKeepers(players);
   const shownPlayers = eligiblePlayers.filter(
     ({ id }) => isExpanded || listedIds.length < keeperCount || listedIds.includes(id) || keeperIds.includes(id),
   );

@@ -98,8 +98,8 @@ export function ScheduleFields({ form, match }: { form: RotaForm; match: Match }
     form.clearErrors();
   }
 
-  // The other kind's value is parked while this one is shown, so that a look at it loses nothing.
-  const [parkedSettings, setParkedSettings] = useState<Schedule['settings']>(
+  // The other kind's value is retained while this one is shown, so that switching back restores it.
+  const [hiddenSettings, setHiddenSettings] = useState<Schedule['settings']>(
     changeEvery === null
       ? { changeEvery: DEFAULT_CHANGE_INTERVAL, customChanges: null }
       : { changeEvery: null, customChanges: [] },
@@ -108,8 +108,8 @@ export function ScheduleFields({ form, match }: { form: RotaForm; match: Match }
 
   function changeKind(nextKind: typeof kind): void {
     if (nextKind === kind) return;
-    setSchedule(parkedSettings);
-    setParkedSettings(schedule.settings);
+    setSchedule(hiddenSettings);
+    setHiddenSettings(schedule.settings);
   }
 
   return (
