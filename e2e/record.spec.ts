@@ -6,7 +6,10 @@ const SHEET_ANIMATION_MS = 800;
 
 async function openNewEvent(page: Page): Promise<void> {
   await openPreview(page, 'demo=season');
-  await page.getByRole('button', { name: /Castle Park/ }).first().click();
+  await page
+    .getByRole('button', { name: /Castle Park/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Match record' }).click();
   await page.getByRole('button', { name: 'Add event' }).click();
   await page.waitForTimeout(SHEET_ANIMATION_MS);

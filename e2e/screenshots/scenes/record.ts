@@ -110,7 +110,6 @@ export const scenes: Scene[] = [
     chooseOption('Came on', 1),
     chooseOption('Went off', 2),
     fillField('Minute', '20'),
-    
   ]),
   createScene('record-event-delete', 'season', [...GOAL_SHEET, pressControl('Delete event')]),
   createScene('record-event-change', 'season', [

@@ -91,7 +91,7 @@ export function EventFields({ control, draft, record, getName }: EventFieldsProp
               value={field.value}
               onChange={field.onChange}
               isShownAtFirst={() => draft[name] === null && name !== 'assistPlayerId'}
-expandLabel={field.value === null ? 'Add' : 'Edit'}
+              expandLabel={field.value === null ? 'Add' : 'Edit'}
             />
           </Field>
         )}
