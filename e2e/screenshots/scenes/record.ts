@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { setFailure } from '../../support/preview';
 import type { Scene } from '../scene';
 
 const SHEET_ANIMATION_MS = 800;
+const ROW_CLICK_TIMEOUT_MS = 5000;
 
 type Step = (page: Page) => Promise<void>;
 
@@ -48,8 +49,11 @@ function createScene(name: string, demo: 'season' | 'overfull', steps: readonly 
 async function openPlayedFixture(page: Page): Promise<void> {
   const row = page.getByRole('button', { name: /equal minutes|minutes within/ }).first();
   await page.getByRole('button', { name: /Next match/i }).hover();
-  while (!(await row.isVisible())) await page.mouse.wheel(0, 400);
-  await row.click();
+  // A page that loads meanwhile can unmount the row again.
+  await expect(async () => {
+    while (!(await row.isVisible())) await page.mouse.wheel(0, 400);
+    await row.click({ timeout: ROW_CLICK_TIMEOUT_MS });
+  }).toPass({ intervals: [0] });
 }
 
 const fillDisk: Step = (page) => setFailure(page, 'write');
@@ -107,6 +111,7 @@ export const scenes: Scene[] = [
     pressControl('Add event'),
     waitForSheet,
     pressControl('Change', 'radio'),
+    waitForSheet,
     chooseOption('Came on', 1),
     chooseOption('Went off', 2),
     fillField('Minute', '20'),
@@ -124,6 +129,7 @@ export const scenes: Scene[] = [
     pressControl('Add event'),
     waitForSheet,
     pressControl('Injury/off', 'radio'),
+    waitForSheet,
     pressControl('Save event'),
   ]),
   createScene('record-minutes', 'season', [...MINUTES, scrollToText('Timeline')]),
