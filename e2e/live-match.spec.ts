@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { recordRuntimeProblems } from './support/audit';
-import { advanceClock, openPreview, reloadPreview } from './support/preview';
+import { advanceClock, openPreview, reloadPreview, setFailure } from './support/preview';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -45,15 +45,44 @@ test('plays a whole match with a reload in the middle and no outside request', a
   expect(runtimeProblems).toEqual([]);
 });
 
-test('shows an 11v11 match with no scrolling', async ({ page }) => {
-  await openPreview(page, 'demo=overfull&clockRate=0');
+test('shows five lines of 11v11, each change and the permission banner with no scrolling', async ({ page }) => {
+  await openPreview(page, 'demo=overfull&clockRate=0&exactAlarms=denied');
   await kickOff(page, /Next match/);
-  await advanceClock(page, 5);
-  await page.getByText('Change now · 5′').waitFor();
 
-  const overflowHeight = await page
-    .getByTestId('live-match-body')
-    .evaluate((element) => element.scrollHeight - element.clientHeight);
+  for (const minute of [5, 10, 15, 20]) {
+    await advanceClock(page, 5);
+    await page.getByText(`Change now · ${minute}′`).waitFor();
+    const overflowHeight = await page
+      .getByTestId('live-match-body')
+      .evaluate((element) => element.scrollHeight - element.clientHeight);
+    expect.soft(overflowHeight, `overflow at minute ${minute}`).toBe(0);
+  }
+});
 
-  expect(overflowHeight).toBe(0);
+test('keeps an error toast above the Goal buttons', async ({ page }) => {
+  await openPreview(page, 'demo=season&clockRate=0');
+  await kickOff(page, /Hillside Colts.*Rota ready/);
+  const goalTop = await page
+    .getByRole('button', { name: 'Goal against' })
+    .evaluate((element) => element.getBoundingClientRect().top);
+  await setFailure(page, 'write');
+
+  await pressButton(page, 'Goal against');
+
+  const getToastBottom = () => page.getByRole('status').evaluate((element) => element.getBoundingClientRect().bottom);
+  await expect.poll(getToastBottom).toBeLessThanOrEqual(goalTop);
+});
+
+test('keeps the clock at one width for every digit', async ({ page }) => {
+  await openPreview(page, 'demo=season&clockRate=0');
+  await kickOff(page, /Hillside Colts.*Rota ready/);
+
+  const widths = new Set<number>();
+  for (let minute = 0; minute < 10; minute++) {
+    const clock = page.getByRole('button', { name: /1st half/i }).getByRole('timer', { name: `${minute}:00` });
+    widths.add(await clock.evaluate((element) => element.getBoundingClientRect().width));
+    await advanceClock(page, 1);
+  }
+
+  expect(widths.size).toBe(1);
 });

@@ -64,6 +64,7 @@ function buildDemoFixture({ demoTeam, season, now }: TeamContext, match: DemoMat
     kickOff: `${getMatchDate(match, now)}T${time}`,
     format: team.defaultFormat,
     halfLength: isTournamentGame ? TOURNAMENT_HALF_LENGTH : halfLength,
+    ...match.setup,
   };
   if (score) return buildPlayedFixture({ ...details, ourScore: score[0], theirScore: score[1] });
   return buildFixture({ ...details, status: match.isPlanned ? 'planned' : 'scheduled' });

@@ -50,6 +50,8 @@ function buildMatch(weekOffset: number): DemoMatch {
     competition: COMPETITIONS[index % COMPETITIONS.length],
     score: weekOffset < 0 ? [(index * 12) % 13, (index * 10) % 11] : undefined,
     isPlanned: weekOffset === 0,
+    // Five lines need the tallest pitch.
+    setup: weekOffset === 0 ? { formationId: '11v11-4-2-3-1' } : undefined,
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Competition } from '@/types/fixture';
+import type { Competition, Fixture } from '@/types/fixture';
 import type { Position } from '@/types/player';
 import type { Team } from '@/types/team';
 
@@ -13,6 +13,8 @@ export interface DemoMatch {
   competition: Competition;
   /** Our goals, then theirs. A match with a score has been played. */
   score?: readonly [number, number];
+  /** Overrides the team's usual set-up. */
+  setup?: Partial<Pick<Fixture, 'format' | 'formationId' | 'halves' | 'halfLength'>>;
   isPlanned?: boolean;
   absentNames?: readonly string[];
 }

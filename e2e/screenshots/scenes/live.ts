@@ -41,12 +41,19 @@ function clickRole(role: 'tab' | 'radio' | 'checkbox', name: string | RegExp): S
 }
 
 const waitForKickOff: Step = (page) => page.getByRole('button', { name: 'Pause' }).waitFor();
-const waitForToastToHide: Step = (page) => page.getByRole('status').waitFor({ state: 'hidden' });
+
+async function waitForToastToHide(page: Page): Promise<void> {
+  await page.getByRole('status').waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+}
 
 const OPEN: Step[] = [/Hillside Colts.*Rota ready/, 'Start match'];
 const KICK_OFF: Step[] = [...OPEN, 'Kick off', waitForKickOff];
 const OPEN_OVERFULL: Step[] = [/Next match/, 'Start match'];
 const KICK_OFF_OVERFULL: Step[] = [...OPEN_OVERFULL, 'Kick off', waitForKickOff];
+const OPEN_U8: Step[] = [/switch team/, clickRole('radio', /Riverside U8/)];
+const KICK_OFF_QUARTERS: Step[] = [...OPEN_U8, /Brook Street/, 'Start match', 'Kick off', waitForKickOff];
+const KICK_OFF_NO_BENCH: Step[] = [...OPEN_U8, /Fairview Foxes/, 'Start match', 'Kick off', waitForKickOff];
 const GOAL: Step[] = ['Goal', pickPlayer(0)];
 const KEEPER = /, Goalkeeper, /;
 const MIDFIELDER = /, Midfield, /;
@@ -74,6 +81,8 @@ export const scenes: Scene[] = [
     waitForToastToHide,
   ]),
   buildScene('power-play', SEASON, [...KICK_OFF, 2, 'More', /^Power play/, pickPlayer(0), waitForToastToHide]),
+  buildScene('quarter-break', SEASON, [...KICK_OFF_QUARTERS, 10, 'Break']),
+  buildScene('no-bench', SEASON, [...KICK_OFF_NO_BENCH, 7]),
   buildScene('notifications-off', `${SEASON}&notifications=denied`, [...KICK_OFF, 2]),
   buildScene('full-disk', SEASON, [...KICK_OFF, (page) => setFailure(page, 'write'), 'Goal against']),
   buildScene('overfull', OVERFULL, [...KICK_OFF_OVERFULL, 13]),
@@ -87,6 +96,14 @@ export const scenes: Scene[] = [
   buildScene('sheet-player', SEASON, [...KICK_OFF, 7, MIDFIELDER]),
   buildScene('sheet-swap', SEASON, [...KICK_OFF, 7, MIDFIELDER, 'Swap']),
   buildScene('sheet-keeper', SEASON, [...KICK_OFF, 7, KEEPER, 'Red card']),
+  buildScene('sheet-vacant-slot', SEASON, [
+    ...KICK_OFF,
+    7,
+    KEEPER,
+    'Injury/off',
+    'Move an outfield player into goal',
+    'Jude',
+  ]),
   buildScene('sheet-replacement', SEASON, [...KICK_OFF, 7, 'Injury/off', pickPlayer(1)]),
   buildScene('sheet-arrival', SEASON, [...KICK_OFF, 7, 'Late arrival']),
   buildScene('sheet-change', SEASON, [...KICK_OFF, 7, /Next change/]),

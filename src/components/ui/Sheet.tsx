@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, motion, radius, spacing } from '@/theme';
+import { createStylesHook, motion, radius, spacing, ThemeContext, useTheme } from '@/theme';
 import { DISCARD_REQUEST, useRequestConfirmation } from './ConfirmationProvider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,6 +38,8 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
 /** A bottom sheet that is open for as long as it is rendered. */
 export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, children }: SheetProps): ReactElement {
   const styles = useStyles();
+  // The portal loses the caller's context, and the live match has its own team's theme.
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -91,28 +93,30 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, chi
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onStartShouldSetResponderCapture={isClosing}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" colour="textSecondary">
-                  {subtitle}
+        <ThemeContext value={theme}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onStartShouldSetResponderCapture={isClosing}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="title">
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="caption" colour="textSecondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon={X} label="Close" onPress={requestClose} />
             </View>
-            <IconButton icon={X} label="Close" onPress={requestClose} />
+            {children}
           </View>
-          {children}
-        </View>
+        </ThemeContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -3,6 +3,7 @@ import type { LineupChange } from '@/engine/rota/changes';
 import type { GetPlayerName } from '@/engine/rota/types';
 import type { LiveAction, LoggedEventType } from '@/types/liveAction';
 import type { UpcomingChange } from './forecast';
+import { getKeeperId } from './lineup';
 import { isLastHalf } from './matchClock';
 import type { MatchState } from './MatchState';
 
@@ -124,5 +125,7 @@ export function describeAction(action: LiveAction, getName: GetPlayerName): stri
 export function describeOutcome(state: MatchState, action: LiveAction, getName: GetPlayerName): string {
   const bookedId = action.type === 'logEvent' && action.eventType === 'yellow' ? action.playerId : null;
   if (bookedId && state.statuses[bookedId] === 'dismissed') return `Second yellow: ${getName(bookedId)} is sent off`;
+  if (action.type === 'movePlayer' && action.playerId === getKeeperId(state))
+    return `${getName(action.playerId)} is in goal`;
   return describeAction(action, getName);
 }

@@ -138,7 +138,7 @@ export function ChangeCard(props: MatchProps): ReactElement {
 
 const useStyles = createStylesHook(({ colours, scheme }) => ({
   card: {
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingTop: spacing.xxs,
     paddingBottom: spacing.sm,
     borderRadius: radius.md,
@@ -148,7 +148,7 @@ const useStyles = createStylesHook(({ colours, scheme }) => ({
   },
   activeCard: { paddingTop: 6, paddingBottom: 6, borderColor: colours.warning, backgroundColor: colours.card },
   activeRows: { justifyContent: 'center', paddingTop: spacing.xxs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
   bar: { marginBottom: 6 },
   buttons: { flexDirection: 'row', gap: 6 },

@@ -1,104 +1,129 @@
+import { compact } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text } from '@/components/ui';
-import type { LineupChange } from '@/engine/rota/changes';
+import type { LineupChange, Substitution } from '@/engine/rota/changes';
 import type { GetPlayerName } from '@/engine/rota/types';
 import { spacing } from '@/theme';
 
-const MAX_FULL_ROW_COUNT = 3;
-const MAX_DENSE_COUNT = 6;
+const MAX_LARGE_ROW_COUNT = 3;
+const MAX_SMALL_ROW_COUNT = 4;
 
 interface ChangeRowsProps {
   change: LineupChange;
   getName: GetPlayerName;
-  /** Limits the height: a large change has two pairs a row where the names fit, and a very large one is cut short. */
+  /** Limits the height: a large change gets smaller rows, and a very large one lists its names without pairing them. */
   isLimited?: boolean;
 }
 
-interface PlayerNameProps {
+interface NamesProps {
   direction: 'on' | 'off';
-  name: string | null;
-  isDense: boolean;
-  lineCount: number;
+  text: string | null;
+  isSmall: boolean;
+  lineCount?: number;
 }
 
-function PlayerName({ direction, name, isDense, lineCount }: PlayerNameProps): ReactElement {
+function Names({ direction, text, isSmall, lineCount }: NamesProps): ReactElement {
   const isOn = direction === 'on';
   return (
-    <View style={[styles.name, isDense ? styles.denseName : styles.fullName]}>
-      {name && <Icon icon={isOn ? ArrowUp : ArrowDown} size={isDense ? 14 : 18} colour={isOn ? 'success' : 'danger'} />}
+    <View style={styles.names}>
+      {text ? (
+        <>
+          <Icon icon={isOn ? ArrowUp : ArrowDown} size={18} colour={isOn ? 'success' : 'danger'} />
+          <Text
+            aria-label={`${text} ${direction}`}
+            variant={isSmall ? 'captionStrong' : 'heading'}
+            numberOfLines={lineCount}
+            isCompact
+            style={styles.text}
+          >
+            {text}
+          </Text>
+        </>
+      ) : null}
+    </View>
+  );
+}
+
+function SubstitutionRows({ change: { substitutions }, getName, isLimited }: ChangeRowsProps): ReactElement {
+  const isSmall = Boolean(isLimited) && substitutions.length > MAX_LARGE_ROW_COUNT;
+  const layout = { isSmall, lineCount: isLimited ? 1 : 2 };
+  return (
+    <View style={!isSmall && styles.largeRows}>
+      {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
+        <View key={onPlayerId ?? offPlayerId} style={styles.row}>
+          <Names direction="on" text={onPlayerId && getName(onPlayerId)} {...layout} />
+          <Names direction="off" text={offPlayerId && getName(offPlayerId)} {...layout} />
+          <View style={styles.position}>
+            {isSmall ? (
+              <Text variant="smallStrong" colour={position} align="right" isCompact>
+                {position}
+              </Text>
+            ) : (
+              <Badge label={position} tone={position} />
+            )}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function SubstitutionLists({ change: { substitutions }, getName }: ChangeRowsProps): ReactElement {
+  const getOnName = ({ onPlayerId, position }: Substitution) =>
+    onPlayerId && `${getName(onPlayerId)}${position === 'GK' ? ' (GK)' : ''}`;
+  const onNames = compact(substitutions.map(getOnName));
+  const offNames = compact(substitutions.map((substitution) => substitution.offPlayerId)).map(getName);
+  return (
+    <>
+      <View style={styles.row}>
+        <Names direction="on" text={onNames.join(', ')} isSmall />
+      </View>
+      <View style={styles.row}>
+        <Names direction="off" text={offNames.join(', ')} isSmall />
+      </View>
+    </>
+  );
+}
+
+function PositionMoves({ change: { substitutions, moves }, getName, isLimited }: ChangeRowsProps): ReactElement {
+  const isFootnote = isLimited && substitutions.length > 0;
+  return (
+    <View style={[styles.row, styles.moves]}>
+      <Icon icon={Shuffle} size={14} colour="textSecondary" />
       <Text
-        aria-label={name ? `${name} ${direction}` : undefined}
-        variant={isDense ? 'captionStrong' : 'heading'}
-        numberOfLines={lineCount}
+        variant={isFootnote ? 'small' : 'bodyStrong'}
+        colour={isFootnote ? 'textSecondary' : 'text'}
+        numberOfLines={isFootnote ? 1 : undefined}
         isCompact
         style={styles.text}
       >
-        {name}
+        {moves.map((move) => `${getName(move.playerId)} to ${move.toPosition}`).join(' · ')}
       </Text>
     </View>
   );
 }
 
-export function ChangeRows({ change, getName, isLimited = false }: ChangeRowsProps): ReactElement {
-  const isDense = isLimited && change.substitutions.length > MAX_FULL_ROW_COUNT;
-  const hasOverflow = isLimited && change.substitutions.length > MAX_DENSE_COUNT;
-  const substitutions = hasOverflow ? change.substitutions.slice(0, MAX_DENSE_COUNT - 1) : change.substitutions;
-  const nameLayout = { isDense, lineCount: isLimited ? 1 : 2 };
-  const keeperSubstitution = substitutions.find((item) => item.position === 'GK' && item.onPlayerId !== null);
-  // Dense rows have no position badge, so a new keeper is named with the moves.
-  const notes = [
-    ...(isDense && keeperSubstitution?.onPlayerId ? [`${getName(keeperSubstitution.onPlayerId)} to GK`] : []),
-    ...change.moves.map((move) => `${getName(move.playerId)} to ${move.toPosition}`),
-  ];
+export function ChangeRows(props: ChangeRowsProps): ReactElement {
+  const { substitutions, moves } = props.change;
+  const hasTooManyRows = props.isLimited && substitutions.length > MAX_SMALL_ROW_COUNT;
   return (
-    <View style={styles.rows}>
-      {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
-        <View key={onPlayerId ?? offPlayerId} style={[styles.row, isDense ? styles.denseRow : styles.fullRow]}>
-          <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} {...nameLayout} />
-          <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} {...nameLayout} />
-          {!isDense && (
-            <View style={styles.badge}>
-              <Badge label={position} tone={position} />
-            </View>
-          )}
-        </View>
-      ))}
-      {hasOverflow && (
-        <Text variant="captionStrong" colour="accent" isCompact style={[styles.row, styles.denseRow]}>
-          {`+${change.substitutions.length - substitutions.length} more`}
-        </Text>
-      )}
-      {notes.length > 0 && (
-        <View style={[styles.row, styles.fullRow, styles.notes]}>
-          <Icon icon={Shuffle} size={14} colour="textSecondary" />
-          <Text
-            variant="small"
-            colour="textSecondary"
-            numberOfLines={isLimited ? 1 : undefined}
-            isCompact
-            style={styles.text}
-          >
-            {notes.join(' · ')}
-          </Text>
-        </View>
-      )}
+    <View style={styles.change}>
+      {hasTooManyRows ? <SubstitutionLists {...props} /> : <SubstitutionRows {...props} />}
+      {moves.length > 0 && <PositionMoves {...props} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xxs },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fullRow: { width: '100%', gap: spacing.sm },
-  denseRow: { minWidth: '50%', maxWidth: '100%', gap: spacing.xs, paddingRight: spacing.xs },
-  name: { flexDirection: 'row', alignItems: 'center' },
-  fullName: { flex: 1, gap: 6 },
-  denseName: { flexShrink: 1, minWidth: 58, gap: spacing.xxs },
+  change: { gap: 1 },
+  largeRows: { gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  names: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
-  badge: { minWidth: 46 },
-  notes: { paddingLeft: spacing.xxs },
+  position: { minWidth: 46 },
+  moves: { paddingLeft: spacing.xxs },
 });

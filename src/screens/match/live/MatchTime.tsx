@@ -9,8 +9,8 @@ import { COMPACT_MAX_FONT_SCALE, spacing, TEXT_STYLES, type ColourName, type Tex
 
 // Only the components in this file subscribe to the clock, so only they render again every second.
 
-/** The widest digit of the figure font. */
-const DIGIT_WIDTH_EM = 0.475;
+/** The figure font's widest digit, 8, advances 0.487 em. */
+const DIGIT_WIDTH_EM = 0.49;
 
 interface FigureStyle {
   variant: TextVariant;

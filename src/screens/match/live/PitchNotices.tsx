@@ -60,7 +60,7 @@ export function PitchNotices({ match, controls }: MatchProps): ReactElement {
 const useStyles = createStylesHook(({ colours }) => ({
   notice: {
     position: 'absolute',
-    bottom: 10,
+    bottom: spacing.xs,
     maxWidth: '35%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,7 +69,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     borderRadius: radius.sm,
     backgroundColor: colours.card,
   },
-  left: { left: 10 },
-  right: { right: 10 },
+  left: { left: spacing.xs },
+  right: { right: spacing.xs },
   text: { flexShrink: 1 },
 }));

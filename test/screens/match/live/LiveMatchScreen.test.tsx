@@ -176,6 +176,7 @@ describe('changes', () => {
     await app.pickInSheet('Move an outfield player into goal');
     await screen.findByText('Who goes in goal?');
     await app.pickInSheet('Finn');
+    await screen.findByText('Finn is in goal');
     await screen.findByText('Who takes the midfield place?');
     await app.pickInSheet('Kai');
     expect(await screen.findByRole('button', { name: /^Kai, Midfield/ })).toBeOnTheScreen();
