@@ -6,17 +6,20 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from 'expo-haptics';
+import { Vibration } from 'react-native';
 import type { HapticKind, Haptics } from '../types';
+import { ALERT_VIBRATION_PATTERN } from './alertContent';
 
-const ALERT_PULSE_COUNT = 4;
-const ALERT_PULSE_INTERVAL_MS = 450;
+const ALERT_HAPTIC_DURATION_MS = 400;
 
-/** One haptic is too brief to notice while watching a match, so an alert repeats it. */
+/**
+ * On Android the haptic is three pulses of at most 60 ms at a fifth of full amplitude. The live screen stays awake in a
+ * pocket, where no notification vibrates, so the notification's long pattern follows the haptic.
+ */
 async function playAlert(): Promise<void> {
-  for (let pulseIndex = 0; pulseIndex < ALERT_PULSE_COUNT; pulseIndex++) {
-    await notificationAsync(NotificationFeedbackType.Error);
-    await delay(ALERT_PULSE_INTERVAL_MS);
-  }
+  await notificationAsync(NotificationFeedbackType.Error);
+  await delay(ALERT_HAPTIC_DURATION_MS);
+  Vibration.vibrate(ALERT_VIBRATION_PATTERN);
 }
 
 const EFFECTS_BY_KIND: Record<HapticKind, () => Promise<void>> = {

@@ -8,9 +8,17 @@ import { Badge, Icon, Text } from '@/components/ui';
 import type { LineupChange, Substitution } from '@/engine/rota/changes';
 import type { GetPlayerName } from '@/engine/rota/types';
 import { spacing } from '@/theme';
+import { useIsNarrow } from './useIsNarrow';
 
 const MAX_LARGE_ROW_COUNT = 3;
 const MAX_SMALL_ROW_COUNT = 4;
+/** Captures the first 13 characters of a word so long that it would take a line of the list to itself. */
+const LONG_WORD_PATTERN = /(\S{13})\S{3,}/gu;
+
+const DIRECTION_STYLES = {
+  on: { icon: ArrowUp, colour: 'success' },
+  off: { icon: ArrowDown, colour: 'danger' },
+} as const;
 
 interface ChangeRowsProps {
   change: LineupChange;
@@ -19,44 +27,41 @@ interface ChangeRowsProps {
   isLimited?: boolean;
 }
 
-interface NamesProps {
+interface PlayerNameProps {
   direction: 'on' | 'off';
-  text: string | null;
+  name: string | null;
   isSmall: boolean;
-  lineCount?: number;
+  lineCount: number;
 }
 
-function Names({ direction, text, isSmall, lineCount }: NamesProps): ReactElement {
-  const isOn = direction === 'on';
+function PlayerName({ direction, name, isSmall, lineCount }: PlayerNameProps): ReactElement {
+  if (!name) return <View style={styles.name} />;
   return (
-    <View style={styles.names}>
-      {text ? (
-        <>
-          <Icon icon={isOn ? ArrowUp : ArrowDown} size={18} colour={isOn ? 'success' : 'danger'} />
-          <Text
-            aria-label={`${text} ${direction}`}
-            variant={isSmall ? 'captionStrong' : 'heading'}
-            numberOfLines={lineCount}
-            isCompact
-            style={styles.text}
-          >
-            {text}
-          </Text>
-        </>
-      ) : null}
+    <View style={styles.name}>
+      <Icon {...DIRECTION_STYLES[direction]} size={18} />
+      <Text
+        aria-label={`${name} ${direction}`}
+        variant={isSmall ? 'captionStrong' : 'heading'}
+        numberOfLines={lineCount}
+        isCompact
+        style={styles.text}
+      >
+        {name}
+      </Text>
     </View>
   );
 }
 
 function SubstitutionRows({ change: { substitutions }, getName, isLimited }: ChangeRowsProps): ReactElement {
-  const isSmall = Boolean(isLimited) && substitutions.length > MAX_LARGE_ROW_COUNT;
+  const isNarrow = useIsNarrow();
+  const isSmall = isLimited ? substitutions.length > MAX_LARGE_ROW_COUNT : isNarrow;
   const layout = { isSmall, lineCount: isLimited ? 1 : 2 };
   return (
     <View style={!isSmall && styles.largeRows}>
       {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
         <View key={onPlayerId ?? offPlayerId} style={styles.row}>
-          <Names direction="on" text={onPlayerId && getName(onPlayerId)} {...layout} />
-          <Names direction="off" text={offPlayerId && getName(offPlayerId)} {...layout} />
+          <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} {...layout} />
+          <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} {...layout} />
           <View style={styles.position}>
             {isSmall ? (
               <Text variant="smallStrong" colour={position} align="right" isCompact>
@@ -72,19 +77,32 @@ function SubstitutionRows({ change: { substitutions }, getName, isLimited }: Cha
   );
 }
 
+function NameList({ direction, names }: { direction: 'on' | 'off'; names: readonly string[] }): ReactElement {
+  const { icon, colour } = DIRECTION_STYLES[direction];
+  return (
+    <View style={styles.list}>
+      <Icon icon={icon} size={18} colour={colour} />
+      <Text
+        aria-label={`${direction}: ${names.join(', ')}`}
+        variant="captionStrong"
+        colour={colour}
+        isCompact
+        style={styles.text}
+      >
+        {names.map((name) => name.replace(LONG_WORD_PATTERN, '$1…')).join(', ')}
+      </Text>
+    </View>
+  );
+}
+
 function SubstitutionLists({ change: { substitutions }, getName }: ChangeRowsProps): ReactElement {
   const getOnName = ({ onPlayerId, position }: Substitution) =>
     onPlayerId && `${getName(onPlayerId)}${position === 'GK' ? ' (GK)' : ''}`;
-  const onNames = compact(substitutions.map(getOnName));
-  const offNames = compact(substitutions.map((substitution) => substitution.offPlayerId)).map(getName);
+  const offIds = compact(substitutions.map((substitution) => substitution.offPlayerId));
   return (
     <>
-      <View style={styles.row}>
-        <Names direction="on" text={onNames.join(', ')} isSmall />
-      </View>
-      <View style={styles.row}>
-        <Names direction="off" text={offNames.join(', ')} isSmall />
-      </View>
+      <NameList direction="on" names={compact(substitutions.map(getOnName))} />
+      <NameList direction="off" names={offIds.map(getName)} />
     </>
   );
 }
@@ -120,10 +138,11 @@ export function ChangeRows(props: ChangeRowsProps): ReactElement {
 
 const styles = StyleSheet.create({
   change: { gap: 1 },
+  list: { flexDirection: 'row', gap: 6 },
   largeRows: { gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flexShrink: 1 },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1, minWidth: 0 },
   position: { minWidth: 46 },
   moves: { paddingLeft: spacing.xxs },
 });
