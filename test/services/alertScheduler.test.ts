@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
-import { ALERT_VIBRATION_PATTERN } from '@/services/expo/alertContent';
 import { createAlertScheduler } from '@/services/expo/alertScheduler';
+import { ALERT_VIBRATION_PATTERN } from '@/services/expo/haptics';
 import type { ScheduledAlert } from '@/services/types';
 import { createFakeClock } from '../fakes/clock';
 

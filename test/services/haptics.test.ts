@@ -1,7 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { Vibration } from 'react-native';
-import { ALERT_VIBRATION_PATTERN } from '@/services/expo/alertContent';
-import { haptics } from '@/services/expo/haptics';
+import { ALERT_VIBRATION_PATTERN, haptics } from '@/services/expo/haptics';
 
 jest.mock('expo-haptics');
 jest.useFakeTimers();

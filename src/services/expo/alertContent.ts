@@ -10,11 +10,9 @@ import {
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { ScheduledAlert } from '../types';
+import { ALERT_VIBRATION_PATTERN } from './haptics';
 
 type AlertStyle = Pick<ScheduledAlert, 'hasSound' | 'hasVibration'>;
-
-/** Pauses and pulses in milliseconds, long enough to feel through a coat pocket. */
-export const ALERT_VIBRATION_PATTERN = [0, 800, 250, 800, 250, 800];
 
 /** Bundled by app.config.ts. iOS vibrates only for a notification that has a sound. */
 const SILENT_SOUND_FILE = 'silence.wav';

@@ -8,7 +8,9 @@ import {
 } from 'expo-haptics';
 import { Vibration } from 'react-native';
 import type { HapticKind, Haptics } from '../types';
-import { ALERT_VIBRATION_PATTERN } from './alertContent';
+
+/** Pauses and pulses in milliseconds, long enough to feel through a coat pocket. */
+export const ALERT_VIBRATION_PATTERN = [0, 800, 250, 800, 250, 800];
 
 const ALERT_HAPTIC_DURATION_MS = 400;
 

@@ -54,15 +54,15 @@ function PlayerName({ direction, name, isSmall, lineCount }: PlayerNameProps): R
 
 function SubstitutionRows({ change: { substitutions }, getName, isLimited }: ChangeRowsProps): ReactElement {
   const isNarrow = useIsNarrow();
-  const isSmall = isLimited ? substitutions.length > MAX_LARGE_ROW_COUNT : isNarrow;
+  const isSmall = substitutions.length > MAX_LARGE_ROW_COUNT || (isNarrow && !isLimited);
   const layout = { isSmall, lineCount: isLimited ? 1 : 2 };
   return (
-    <View style={!isSmall && styles.largeRows}>
+    <View style={isLimited ? !isSmall && styles.largeRows : styles.unlimitedRows}>
       {substitutions.map(({ onPlayerId, offPlayerId, position }) => (
         <View key={onPlayerId ?? offPlayerId} style={styles.row}>
           <PlayerName direction="on" name={onPlayerId && getName(onPlayerId)} {...layout} />
           <PlayerName direction="off" name={offPlayerId && getName(offPlayerId)} {...layout} />
-          <View style={styles.position}>
+          <View style={isSmall ? styles.positionText : styles.positionBadge}>
             {isSmall ? (
               <Text variant="smallStrong" colour={position} align="right" isCompact>
                 {position}
@@ -138,11 +138,13 @@ export function ChangeRows(props: ChangeRowsProps): ReactElement {
 
 const styles = StyleSheet.create({
   change: { gap: 1 },
-  list: { flexDirection: 'row', gap: 6 },
+  list: { flexDirection: 'row', gap: spacing.xs },
+  unlimitedRows: { gap: 6 },
   largeRows: { gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1, minWidth: 0 },
-  position: { minWidth: 46 },
+  positionBadge: { minWidth: 46 },
+  positionText: { minWidth: 28 },
   moves: { paddingLeft: spacing.xxs },
 });
