@@ -54,5 +54,5 @@ export function Notice({ tone, title, message, action, accessory }: NoticeProps)
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: 12, borderRadius: radius.md },
   body: { flex: 1, gap: spacing.xxs, justifyContent: 'center' },
-  action: { justifyContent: 'center', marginBottom: -12 },
+  action: { justifyContent: 'center', marginBottom: -12, paddingVertical: 12 },
 });

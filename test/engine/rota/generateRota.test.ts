@@ -59,6 +59,18 @@ describe('keepers', () => {
     expect([getKeeperMinutes(segments, 'p1'), getKeeperMinutes(segments, 'p2')]).toEqual([20, 25]);
   });
 
+  test('keeps the outfielders’ waits short when shared keepers must wait a whole half', () => {
+    const players = buildPlayers(14, { p1: { positions: ['GK'] }, p2: { positions: ['GK'] } }).map((player, index) => ({
+      ...player,
+      season: buildCarryOver({ startShare: index / 14, deficitMinutes: index }),
+    }));
+    const waits = SEEDS.flatMap((seed) => {
+      const outfielders = summariseRota(buildInput({ players }), planRota({ players, seed })).players.slice(2);
+      return outfielders.map((player) => player.longestBenchMinutes);
+    });
+    expect(Math.max(...waits)).toBeLessThanOrEqual(10);
+  });
+
   test('gives everyone a turn when there are enough segments', () => {
     const segments = planRota({ slots: THREE_A_SIDE, halfLength: 20, players: buildPlayers(7) });
     expect(uniq(listKeepers(segments))).toHaveLength(7);

@@ -56,15 +56,17 @@ export function getSpreadLowerBound(problem: Problem, selection: Selection, know
   return bound;
 }
 
-/** Returns how long from segment `start` somebody must wait, because fewer players than are there can have come on. */
-function getUnavoidableWait({ segments, keepers }: Problem, start: number): number {
-  let waitingPlayers = [...segments[start].isAvailable.keys()];
+/** Returns how long from segment `start` one of `players` must wait, because not all of them can have come on. */
+function getUnavoidableWait({ segments, keepers }: Problem, players: readonly number[], start: number): number {
+  let waitingPlayers = players;
   let capacity = 0;
   let minutes = 0;
   for (let index = start; index < segments.length; index++) {
     const { slots, isAvailable } = segments[index];
-    const isSameKeeper = index > start && keepers[index] !== NO_KEEPER && keepers[index] === keepers[index - 1];
-    capacity += slots.length - Number(isSameKeeper);
+    const keeper = keepers[index];
+    const isSameKeeper = index > start && keeper === keepers[index - 1];
+    const isGoalTaken = keeper !== NO_KEEPER && (isSameKeeper || !players.includes(keeper));
+    capacity += slots.length - Number(isGoalTaken);
     waitingPlayers = waitingPlayers.filter((player) => isAvailable[player]);
     if (capacity >= waitingPlayers.length) break;
     minutes += segments[index].minutes;
@@ -72,9 +74,9 @@ function getUnavoidableWait({ segments, keepers }: Problem, start: number): numb
   return minutes;
 }
 
-/** Returns a longest bench spell that no selection can beat. */
-export function getBenchLowerBound(problem: Problem): number {
-  return Math.max(...problem.segments.map((_, start) => getUnavoidableWait(problem, start)));
+/** Returns a longest bench spell among `players` that no selection can beat. */
+export function getBenchLowerBound(problem: Problem, players: readonly number[]): number {
+  return Math.max(...problem.segments.map((_, start) => getUnavoidableWait(problem, players, start)));
 }
 
 function getGreatestCommonDivisor(first: number, second: number): number {

@@ -1,4 +1,4 @@
-import { sumBy, takeRightWhile } from 'es-toolkit';
+import { difference, sumBy, takeRightWhile } from 'es-toolkit';
 import { getRangeMinutes, isAvailableThroughout } from '../availability';
 import { findAssignment } from '../changes';
 import { EPSILON, type Problem } from '../problem';
@@ -9,15 +9,16 @@ import { getDeviationRange } from './minimiseSpread';
 import type { Search } from './Search';
 
 const STEP_COUNT = 5000;
+const OUTFIELDER_STEP_COUNT = 2000;
 
 /** Measures the spells that available players spend on the bench, counting one that is running at a re-plan. */
 class BenchSpells {
   private readonly selection: Selection;
   private readonly elapsedMinutes: number[];
-  /** `waitMinutes[player][segment]` is the segment's length, or 0 if the player is unavailable. */
+  /** `waitMinutes[player][segment]` is the segment's length, or 0 if the player is unavailable or not measured. */
   private readonly waitMinutes: number[][];
 
-  constructor({ input, segments }: Problem, selection: Selection) {
+  constructor({ input, segments }: Problem, selection: Selection, players: readonly number[]) {
     this.selection = selection;
     this.elapsedMinutes = input.players.map((player) => {
       const spell = takeRightWhile(
@@ -27,7 +28,7 @@ class BenchSpells {
       return sumBy(spell, getRangeMinutes);
     });
     this.waitMinutes = input.players.map((_, player) =>
-      segments.map((segment) => (segment.isAvailable[player] ? segment.minutes : 0)),
+      segments.map((segment) => (segment.isAvailable[player] && players.includes(player) ? segment.minutes : 0)),
     );
   }
 
@@ -78,14 +79,11 @@ class BenchSpells {
   }
 }
 
-/**
- * Goal 4: shortens the longest bench spell, by asking for one minute less until that fails. Later goals may then
- * lengthen it by `allowanceMinutes`.
- */
-export function minimiseBenchSpells(search: Search, allowanceMinutes: number): void {
+/** Shortens the longest bench spell of `players`, by asking for one minute less until that fails. */
+function minimiseLongestSpell(search: Search, players: readonly number[], stepCount: number): void {
   const { problem, selection } = search;
-  const spells = new BenchSpells(problem, selection);
-  const lowerBound = getBenchLowerBound(problem);
+  const spells = new BenchSpells(problem, selection, players);
+  const lowerBound = getBenchLowerBound(problem, players);
   const { highest } = getDeviationRange(problem, selection);
   // A shared keeper, for one, has too few minutes left outside goal to break up the other half.
   const isReachable = (maxMinutes: number) =>
@@ -95,7 +93,7 @@ export function minimiseBenchSpells(search: Search, allowanceMinutes: number): v
         spells.countOverruns(player, maxMinutes) === 0 ||
         spells.getFewestMinutes(player, maxMinutes) <= target.minutes + highest + EPSILON,
     );
-  const lastStep = search.stepCount + STEP_COUNT;
+  const lastStep = search.stepCount + stepCount;
   while (search.stepCount < lastStep) {
     const maxMinutes = spells.getLongestMinutes() - 1;
     if (maxMinutes < lowerBound || !isReachable(maxMinutes)) break;
@@ -105,5 +103,18 @@ export function minimiseBenchSpells(search: Search, allowanceMinutes: number): v
     if (overrunCount > 0) selection.restoreRoles(savedRoles);
     search.dropLatestLimit();
   }
+  // "Fewer changes" may lengthen the longest spell by one segment.
+  const { fewerChanges } = problem.input.settings;
+  const allowanceMinutes = fewerChanges ? Math.max(...problem.segments.map((segment) => segment.minutes)) : 0;
   search.minimise(spells.createGoal(spells.getLongestMinutes() + allowanceMinutes, 0));
+}
+
+/** Goal 4: the shortest longest bench spell. */
+export function minimiseBenchSpells(search: Search): void {
+  const { input, keepers } = search.problem;
+  const players = [...input.players.keys()];
+  minimiseLongestSpell(search, players, STEP_COUNT);
+  if (input.settings.keeperMode !== 'shared') return;
+  // A shared keeper's long spell is often unavoidable, and must not become the limit for everyone else.
+  minimiseLongestSpell(search, difference(players, keepers), OUTFIELDER_STEP_COUNT);
 }

@@ -41,7 +41,6 @@ export function improveSelection(problem: Problem, selection: Selection, random:
   if (!search.hasMoves()) return;
   const hasSeason = players.some((player) => player.season);
   const hasEarlierGames = !problem.input.replan && players.some((player) => player.day);
-  const longestSegmentMinutes = Math.max(...problem.segments.map((segment) => segment.minutes));
 
   enforceHardRules(search);
   if (hasSeason) search.minimise(createCatchUpGoal(problem, selection));
@@ -52,7 +51,7 @@ export function improveSelection(problem: Problem, selection: Selection, random:
   if (settings.strongStart || settings.strongFinish) search.minimise(createStrongLineupGoal(problem, selection));
   if (hasSeason) search.minimise(createFairStartGoal(problem, selection));
   if (settings.abilityBalance) search.minimise(createStrongestRestGoal(selection));
-  minimiseBenchSpells(search, settings.fewerChanges ? longestSegmentMinutes : 0);
+  minimiseBenchSpells(search);
   if (settings.fewerChanges) search.minimise(createSubstitutionsGoal(problem, selection));
   if (settings.positionMode === 'cover') search.minimise(createListedPositionsGoal(selection));
   if (settings.keeperMode === 'everyone' && settings.positionMode !== 'rotate') {
