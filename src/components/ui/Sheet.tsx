@@ -1,12 +1,16 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, motion, radius, spacing, ThemeContext, useTheme } from '@/theme';
 import { DISCARD_REQUEST, useRequestConfirmation } from './ConfirmationProvider';
@@ -35,8 +39,31 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} {...BACKDROP_APPEARANCE} pressBehavior="none" accessible={false} />;
 }
 
-/** A bottom sheet that is open for as long as it is rendered. */
-export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, children }: SheetProps): ReactElement {
+// The library's background and handle each announce themselves to a screen reader as a slider.
+function SilentBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, layerStyles.background]} />;
+}
+
+function SilentHandle(props: BottomSheetHandleProps): ReactElement {
+  return <BottomSheetHandle {...props} accessible={false} accessibilityRole="none" accessibilityLabel="" />;
+}
+
+/** VoiceOver skips only the siblings of a modal view, and this one is the sibling of the navigator. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={layerStyles.container}>
+      {children}
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while it is rendered and its screen has focus. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  // A sheet is drawn above the whole stack, so it would cover the screen that a tapped alert opens.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({ title, subtitle, onClose, hasUnsavedChanges = false, children }: SheetProps): ReactElement {
   const styles = useStyles();
   // The portal loses the caller's context, and the live match has its own team's theme.
   const theme = useTheme();
@@ -51,11 +78,14 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, chi
   }, [hasUnsavedChanges, onClose, requestConfirmation]);
 
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     return () => {
       isMountedRef.current = false;
+      // Unmounting alone leaves the sheet in its portal if it has not opened yet, or if the keyboard hides as it closes.
+      modal?.dismiss();
     };
   }, []);
 
@@ -86,6 +116,9 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, chi
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose={!hasUnsavedChanges}
       backdropComponent={hasUnsavedChanges ? InertBackdrop : DismissingBackdrop}
+      containerComponent={ModalContainer}
+      backgroundComponent={SilentBackground}
+      handleComponent={SilentHandle}
       topInset={insets.top}
       maxDynamicContentSize={windowHeight - insets.top - spacing.lg}
       keyboardBlurBehavior="restore"
@@ -98,6 +131,7 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, chi
             role="dialog"
             aria-modal
             aria-label={title}
+            onAccessibilityEscape={requestClose}
             onStartShouldSetResponderCapture={isClosing}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
           >
@@ -121,6 +155,11 @@ export function Sheet({ title, subtitle, onClose, hasUnsavedChanges = false, chi
     </BottomSheetModal>
   );
 }
+
+const layerStyles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  background: { pointerEvents: 'none' },
+});
 
 const useStyles = createStylesHook(({ colours }) => ({
   background: {

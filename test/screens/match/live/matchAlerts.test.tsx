@@ -84,6 +84,17 @@ describe('away from the live screen', () => {
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
+  test('a sheet left open on another screen does not cover the match that an alert opens', async () => {
+    const app = await kickOff();
+    await app.pressButton(/^Back/);
+    await app.pressButton(/switch team/);
+
+    await act(async () => app.services.alerts.tapAlert(FIXTURE_ID));
+
+    await screen.findByRole('button', { name: 'Pause' });
+    expect(screen.queryByText('Your teams', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('opens the match when an alert is tapped on another screen', async () => {
     const app = await kickOff();
     await app.pressButton('Back');
