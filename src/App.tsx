@@ -14,7 +14,6 @@ import { StoreProvider } from '@/store/core/hooks';
 import { openStores } from '@/store/core/openStores';
 import type { StoreContext } from '@/store/core/StoreContext';
 import { FONT_ASSETS } from '@/theme/fontAssets';
-import { SURFACE_COLOURS } from '@/theme/tokens';
 import { getErrorMessage } from '@/types/errors';
 
 type Startup =
@@ -78,4 +77,4 @@ export function App({ services }: { services: Services }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: SURFACE_COLOURS.dark.background } });
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { useAppStore } from '@/store/core/hooks';
 import { preferencesStore } from '@/store/preferencesStore';
 import { useActiveTeam } from '@/store/useActiveTeam';
@@ -13,6 +14,17 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactEl
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const teamColour = useActiveTeam()?.colour ?? DEFAULT_TEAM_COLOUR;
   const theme = useMemo(() => createTheme(scheme, teamColour), [scheme, teamColour]);
+
+  // Date pickers, share sheets and Android's navigation bar take their colours from the native scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
+
+  // The window shows behind the keyboard's corners and during a transition.
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(theme.colours.background);
+  }, [theme.colours.background]);
+
   return (
     <ThemeContext value={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import packageJson from '../../../package.json';
 import { renderApp } from '../../renderApp';
 import { openSettings, pressButton } from './openSettings';
@@ -17,6 +18,28 @@ test('keeps the chosen appearance after a restart', async () => {
   await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
 
   expect(await screen.findByRole('radio', { name: 'Light' })).toBeChecked();
+});
+
+test.each([
+  ['Light', 'light'],
+  ['Match phone', 'auto'],
+])('the appearance "%s" sets the scheme of native pickers to %s', async (label, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const app = await openSettings({});
+
+  await app.user.press(await screen.findByRole('radio', { name: label }));
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+test('a full disk shows an error and keeps the earlier appearance', async () => {
+  const app = await openSettings({});
+  app.services.keyValueStorage.writeError = new Error('database or disk is full');
+
+  await app.user.press(await screen.findByRole('radio', { name: 'Light' }));
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
 test('opens a team for editing', async () => {
