@@ -7,6 +7,8 @@ export interface FakeSqlite {
   /** Makes every later INSERT, UPDATE and DELETE of a row fail with SQLITE_FULL; with `tableName`, only in that table. */
   fillDisk(tableName?: string): void;
   freeDisk(): void;
+  /** While true, every query for rows rejects. */
+  setReadsFailing(areFailing: boolean): void;
   /** Makes every later write stay pending. */
   suspendWrites(): void;
   /** Returns the number of driver calls so far. */
@@ -20,6 +22,7 @@ export function createFakeSqlite(path = ':memory:'): FakeSqlite {
   const handle = new DatabaseSync(path);
   let queryCount = 0;
   let areWritesSuspended = false;
+  let areReadsFailing = false;
 
   function prepareStatement(sql: string) {
     queryCount++;
@@ -36,6 +39,7 @@ export function createFakeSqlite(path = ':memory:'): FakeSqlite {
       prepareStatement(sql).run(...parameters);
     },
     async selectRows(sql, parameters) {
+      if (areReadsFailing) throw new Error('disk I/O error');
       return prepareStatement(sql)
         .all(...parameters)
         .map((row) => ({ ...row }));
@@ -51,6 +55,9 @@ export function createFakeSqlite(path = ':memory:'): FakeSqlite {
     },
     fillDisk: (tableName) => fillDisk(handle, tableName ? [tableName] : listNames(handle, 'main', 'table')),
     freeDisk: () => freeDisk(handle),
+    setReadsFailing(areFailing) {
+      areReadsFailing = areFailing;
+    },
     suspendWrites() {
       areWritesSuspended = true;
     },

@@ -7,7 +7,8 @@ import { RotaPreview } from './preview/RotaPreview';
 import { useRotaPlan } from './useRotaPlan';
 
 export function RotaPreviewScreen({ route }: StackScreenProps<'RotaPreview'>): ReactElement {
-  const { plan, ...loadResult } = useRotaPlan(route.params.fixtureId);
+  const { plan: loadedPlan, ...loadResult } = useRotaPlan(route.params.fixtureId);
+  const plan = loadResult.errorMessage === null ? loadedPlan : undefined;
   if (plan && plan.status !== 'outOfDate' && plan.segments.length > 0 && plan.players.length > 0) {
     return <RotaPreview plan={plan} />;
   }

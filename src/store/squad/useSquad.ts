@@ -4,10 +4,10 @@ import { useAppStore } from '../core/hooks';
 import { useLoadOnFocus, type LoadResult } from '../core/useLoadOnFocus';
 import { squadStore } from './squadStore';
 
-/** Loads the team's players, archived ones included. `players` is undefined until they have loaded. */
+/** Loads the team's players, archived ones included. `players` is undefined unless the latest load succeeded. */
 export function useSquad(teamId: string): { players: Player[] | undefined; loadResult: LoadResult } {
   const loadSquad = useAppStore(squadStore, (state) => state.loadSquad);
   const players = useAppStore(squadStore, (state) => state.playersByTeamId[teamId]);
   const loadResult = useLoadOnFocus(useCallback(() => loadSquad(teamId), [loadSquad, teamId]));
-  return { players, loadResult };
+  return { players: loadResult.errorMessage === null ? players : undefined, loadResult };
 }

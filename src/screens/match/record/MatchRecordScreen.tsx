@@ -40,7 +40,8 @@ const PANEL_OPTIONS: readonly Option<Panel>[] = [
 
 export function MatchRecordScreen({ navigation, route }: StackScreenProps<'MatchRecord'>): ReactElement {
   const { fixtureId } = route.params;
-  const { view, loadResult } = useRecordView(fixtureId);
+  const { view: loadedView, loadResult } = useRecordView(fixtureId);
+  const view = loadResult.errorMessage === null ? loadedView : null;
   const clearResult = useAppStore(recordStore, (state) => state.clearResult);
   const requestConfirmation = useRequestConfirmation();
   const [panel, setPanel] = useState<Panel>('timeline');
