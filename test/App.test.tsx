@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { seedDatabase } from './builders';
+import { buildPlayer, seedDatabase } from './builders';
 import { createFakeServices } from './fakes';
 import { renderApp } from './renderApp';
 
@@ -13,4 +13,19 @@ test('Retry opens the same data after the database failed to open', async () => 
   await user.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Riverside U10')).toBeVisible();
+});
+
+test('the app reopens on the same data after a screen throws', async () => {
+  // React logs the error that the boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const { user, services } = await renderApp({ players: [buildPlayer({ photoPath: 'photos/photo-1.jpg' })] });
+  jest.spyOn(services.photos, 'getPhotoUri').mockImplementation(() => {
+    throw new Error('The document directory is unavailable');
+  });
+  await user.press(await screen.findByRole('tab', { name: 'Squad' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Reopen Evenside' }));
+
+  expect(await screen.findByText('Riverside U10')).toBeVisible();
+  logError.mockRestore();
 });

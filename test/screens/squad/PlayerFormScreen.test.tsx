@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Player } from '@/types/player';
-import { buildSquad } from '../../builders';
+import { buildPlayer, buildSquad } from '../../builders';
 import { renderApp } from '../../renderApp';
 
 async function fillNewPlayer(name: string, players: Player[] = []) {
@@ -77,6 +77,53 @@ test('a refused camera explains that initials will show', async () => {
   await pressButton('Take a photo');
 
   expect(await screen.findByText(/initials will show instead/)).toBeVisible();
+});
+
+test('a refused photo library is named', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+  services.photos.pickStatus = 'denied';
+
+  await pressButton('Choose a photo');
+
+  expect(await screen.findByText(/isn’t allowed to use your photos/)).toBeVisible();
+});
+
+test('a photo that does not fit on the disk shows an error and keeps the form', async () => {
+  const { services, pressButton } = await fillNewPlayer('Hana');
+  services.photos.maxPhotoCount = 0;
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hana');
+});
+
+test('initials stand in for a photo whose file is missing', async () => {
+  await fillNewPlayer('Hana', [buildPlayer({ name: 'Zara Quinn', photoPath: 'photos/missing.jpg' })]);
+  const [photo] = screen.container.queryAll((element) => element.type === 'Image');
+
+  await fireEvent(photo, 'error');
+
+  expect(screen.getByText('ZQ', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test.each(['李明', 'محمد علي', 'Олена Коваль', '👨‍👩‍👧'])('the name "%s" shows as typed after a restart', async (name) => {
+  const { user, pressButton, restartApp } = await fillNewPlayer(name);
+  await pressButton('Save');
+  await screen.findByText('1 player');
+
+  await restartApp();
+  await user.press(await screen.findByRole('tab', { name: 'Squad' }));
+
+  expect(await screen.findByText(name)).toBeVisible();
+});
+
+test('refuses a name of 61 characters', async () => {
+  const { pressButton } = await fillNewPlayer('x'.repeat(61));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Use 60 characters or fewer.')).toBeVisible();
 });
 
 test('only the photo that was saved stays on the phone', async () => {
