@@ -17,4 +17,4 @@ export function DateBlock({ date }: { date: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ block: { minWidth: 36, alignItems: 'center' }, dayOfMonth: { marginBottom: -3 } });
+const styles = StyleSheet.create({ block: { minWidth: 36, alignItems: 'center' }, dayOfMonth: { marginBottom: -6 } });

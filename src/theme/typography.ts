@@ -8,8 +8,22 @@ export const FONT_FAMILIES = {
   figure: 'SairaCondensed_700Bold',
 } as const;
 
-function createFigureStyle(fontSize: number, lineHeight: number): TextStyle {
-  return { fontFamily: FONT_FAMILIES.figure, fontSize, lineHeight, fontVariant: ['tabular-nums'] };
+/** Saira Condensed's ascent plus descent, in em. */
+const FIGURE_LINE_HEIGHT_EM = 1.574;
+
+/**
+ * iOS takes a line height below the font's own from the top alone, which lifts digits off centre and clips accents.
+ * So the line keeps the font's height, and negative margins trim it to `boxHeight`.
+ */
+export function createFigureStyle(fontSize: number, boxHeight: number): TextStyle {
+  const lineHeight = Math.ceil((fontSize * FIGURE_LINE_HEIGHT_EM) / 2) * 2;
+  return {
+    fontFamily: FONT_FAMILIES.figure,
+    fontSize,
+    lineHeight,
+    marginVertical: (boxHeight - lineHeight) / 2,
+    fontVariant: ['tabular-nums'],
+  };
 }
 
 export const TEXT_STYLES = {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Text, Touchable } from '@/components/ui';
 import { STAT_COLUMNS, type PlayerStats, type StatsOrder } from '@/engine/stats/playerStats';
-import { createStylesHook, spacing } from '@/theme';
+import { createFigureStyle, createStylesHook, spacing } from '@/theme';
 import { useTableMetrics } from './useTableMetrics';
 
 interface PlayerTableRowProps {
@@ -73,5 +73,5 @@ const useStyles = createStylesHook(({ colours, tints }) => ({
   },
   figureCell: { alignItems: 'center', justifyContent: 'center' },
   sortedCell: { backgroundColor: tints.accent },
-  figure: { fontSize: 17, lineHeight: 22 },
+  figure: createFigureStyle(17, 22),
 }));

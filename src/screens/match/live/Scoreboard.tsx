@@ -93,7 +93,8 @@ export function Scoreboard({ match, controls }: MatchProps): ReactElement {
 const styles = StyleSheet.create({
   board: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, paddingHorizontal: spacing.sm },
   team: { flex: 1, alignItems: 'center', paddingBottom: spacing.xs },
-  score: { marginBottom: -spacing.sm },
+  // Trims the space for descenders, which digits lack.
+  score: { marginBottom: -21 },
   centre: { alignItems: 'center' },
   clock: { alignItems: 'center' },
   phase: { marginBottom: -spacing.xs },

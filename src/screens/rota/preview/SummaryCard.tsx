@@ -58,6 +58,6 @@ export function SummaryCard({ summary, keeperText, isEven }: SummaryCardProps): 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 12, paddingVertical: 10 },
   spread: { alignItems: 'center' },
-  figure: { marginVertical: -4 },
+  figure: { marginVertical: -12 },
   text: { flex: 1 },
 });
