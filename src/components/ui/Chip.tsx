@@ -14,7 +14,8 @@ export interface OptionGroupProps<Value> {
   /** Read by screen readers. */
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
+  /** Null selects nothing. */
+  value: Value | null;
   onChange(value: Value): void;
 }
 

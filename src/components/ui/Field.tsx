@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook, radius, spacing, TEXT_STYLES } from '@/theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -18,6 +19,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" colour="textSecondary">

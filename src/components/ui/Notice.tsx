@@ -8,6 +8,7 @@ import { radius, spacing, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export const NOTICE_ICONS = {
   accent: Info,
@@ -32,6 +33,7 @@ interface NoticeProps {
 
 export function Notice({ tone, title, message, action, accessory }: NoticeProps): ReactElement {
   const { tints } = useTheme();
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tints[tone] }]}>
       <Icon icon={NOTICE_ICONS[tone]} colour={tone} />

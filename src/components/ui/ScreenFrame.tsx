@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, spacing } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, createStylesHook, spacing } from '@/theme';
+import { MaxFontScaleContext } from './Text';
 
 export interface ScreenFrameProps {
   header?: ReactNode;
@@ -13,6 +14,9 @@ export interface ScreenFrameProps {
   isAboveTabBar?: boolean;
   children: ReactNode;
 }
+
+/** Leaves room for a form between the header and a footer that sits on the keyboard. */
+const FOOTER_MAX_FONT_SCALE = 1.4;
 
 /** The one wrapper that handles safe areas, the keyboard and scrolling. */
 export function ScreenFrame({
@@ -29,7 +33,7 @@ export function ScreenFrame({
     // Android draws edge to edge and no longer resizes the window for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.body, { paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }]}>
-        {header}
+        <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>{header}</MaxFontScaleContext>
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[screenStyles.content, styles.stack]}>
             {children}
@@ -38,7 +42,11 @@ export function ScreenFrame({
           <View style={styles.body}>{children}</View>
         )}
       </View>
-      {footer ? <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, 12) }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, 12) }]}>
+          <MaxFontScaleContext value={FOOTER_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }

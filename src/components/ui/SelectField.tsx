@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
-import { createStylesHook, radius, spacing, useTheme } from '@/theme';
-import type { Option } from './Chip';
+import { COMPACT_MAX_FONT_SCALE, createStylesHook, radius, spacing, useTheme } from '@/theme';
+import { ChipGroup, type Option } from './Chip';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,6 +14,17 @@ interface SelectFieldProps<Value extends string> extends FieldProps {
   value: Value | null;
   placeholder?: string;
   onChange(value: Value): void;
+}
+
+function useIsVoiceOverEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'ios') return;
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
 }
 
 export function SelectField<Value extends string>({
@@ -26,6 +37,17 @@ export function SelectField<Value extends string>({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const { colours } = useTheme();
+  const isVoiceOverEnabled = useIsVoiceOverEnabled();
+
+  // The dropdown wraps its open list in one accessible element, inside which VoiceOver cannot reach an option.
+  if (isVoiceOverEnabled) {
+    return (
+      <Field {...fieldProps}>
+        <ChipGroup label={fieldProps.label} options={options} value={value} onChange={onChange} />
+      </Field>
+    );
+  }
+
   const selectedLabel = options.find((option) => option.value === value)?.label ?? placeholder;
   return (
     <Field {...fieldProps}>
@@ -42,7 +64,7 @@ export function SelectField<Value extends string>({
         activeColor={colours.track}
         style={[inputStyles.box, styles.control, fieldProps.errorMessage !== undefined && inputStyles.invalidBox]}
         selectedTextStyle={inputStyles.text}
-        selectedTextProps={{ numberOfLines: 1 }}
+        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE }}
         placeholderStyle={[inputStyles.text, styles.placeholder]}
         containerStyle={styles.list}
         renderRightIcon={() => <Icon icon={ChevronDown} colour="textSecondary" />}
@@ -63,6 +85,8 @@ const useStyles = createStylesHook(({ colours }) => ({
   control: { height: 50 },
   placeholder: { color: colours.textSecondary },
   list: {
+    // The dropdown adds Android's status bar to a position that, edge to edge, already includes it.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderRadius: radius.md,
     borderWidth: 1,

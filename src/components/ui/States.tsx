@@ -45,7 +45,7 @@ export function PendingState({ errorMessage, retry }: PendingStateProps): ReactE
     );
   }
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
       <View style={[styles.block, styles.tallBlock]} />
       <View style={styles.block} />
       <View style={styles.block} />

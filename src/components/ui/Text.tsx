@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, TEXT_STYLES, useTheme, type ColourName, type TextVariant } from '@/theme';
 
@@ -10,7 +10,8 @@ export interface TextProps extends NativeTextProps {
   isCompact?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+/** The limit on the system font scale. A part of the screen that does not scroll provides a lower one. */
+export const MaxFontScaleContext = createContext(2);
 
 export function Text({
   variant = 'body',
@@ -21,9 +22,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colours } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : maxFontScale}
       {...props}
       style={[TEXT_STYLES[variant], { color: colours[colour], textAlign: align, includeFontPadding: false }, style]}
     />

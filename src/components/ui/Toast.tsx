@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStylesHook, radius, spacing } from '@/theme';
@@ -28,10 +28,12 @@ export function setToastBottomOffset(offset: number | undefined): void {
 
 export function showToast(request: ToastRequest): void {
   const isLong = request.action !== undefined || request.tone === 'danger';
+  // The library lifts a toast above the keyboard on iOS only.
+  const isBottomCovered = Platform.OS === 'android' && Keyboard.isVisible();
   AccessibilityInfo.announceForAccessibility(request.message);
   Toast.show({
     type: 'message',
-    position: request.position ?? 'bottom',
+    position: isBottomCovered ? 'top' : (request.position ?? 'bottom'),
     visibilityTime: VISIBLE_MILLISECONDS[isLong ? 'long' : 'short'],
     bottomOffset: screenBottomOffset,
     props: request,
@@ -51,10 +53,10 @@ function ToastCard({ message, tone = 'success', action }: ToastRequest): ReactEl
   return (
     <View role="status" style={styles.card}>
       <Icon icon={NOTICE_ICONS[tone]} colour={tone} />
-      <Text variant="bodyStrong" style={styles.message}>
+      <Text variant="bodyStrong" isCompact style={styles.message}>
         {message}
       </Text>
-      {action && <Button label={action.label} variant="plain" size="small" onPress={handleAction} />}
+      {action && <Button label={action.label} variant="plain" size="small" isCompact onPress={handleAction} />}
     </View>
   );
 }

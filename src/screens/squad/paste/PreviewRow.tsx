@@ -4,7 +4,7 @@ import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Badge, FormTextField, IconButton, Text, Touchable } from '@/components/ui';
 import { isNameRepeated } from '@/engine/squad/squadRules';
-import { spacing } from '@/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '@/theme';
 import type { Player } from '@/types/player';
 import { PositionPicker } from '../PositionPicker';
 import type { PreviewForm } from './pasteForm';
@@ -41,6 +41,7 @@ export const PreviewRow = memo(function PreviewRow({
           name={`rows.${index}.number`}
           label={`Shirt number of ${rowLabel}`}
           isBare
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           placeholder="#"
           inputMode="numeric"
           style={styles.number}
@@ -51,6 +52,7 @@ export const PreviewRow = memo(function PreviewRow({
           name={`rows.${index}.name`}
           label={`Name of ${rowLabel}`}
           isBare
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           autoCapitalize="words"
           autoCorrect={false}
           style={styles.name}

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAction } from '@/components/hooks/useAction';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import {
@@ -35,6 +35,9 @@ import { getErrorMessage } from '@/types/errors';
 import type { Player } from '@/types/player';
 import { listPositionOptions } from '../positionOptions';
 
+/** Fits the longest label at the default font scale. */
+const MIN_FIELD_WIDTH = 80;
+
 const MINUTE_FIELDS = [
   { name: 'minutesPlayed', label: 'Played' },
   { name: 'keeperMinutes', label: 'In goal' },
@@ -50,6 +53,7 @@ interface PlayerMinutesSheetProps {
 
 export function PlayerMinutesSheet({ record, player, onClose }: PlayerMinutesSheetProps): ReactElement {
   const savePlayerMinutes = useAppStore(recordStore, (state) => state.savePlayerMinutes);
+  const { fontScale } = useWindowDimensions();
   const removePlayerMatch = useAppStore(recordStore, (state) => state.removePlayerMatch);
   const requestConfirmation = useRequestConfirmation();
   const { fixture } = record;
@@ -123,7 +127,7 @@ export function PlayerMinutesSheet({ record, player, onClose }: PlayerMinutesShe
       )}
       <View style={styles.fields}>
         {MINUTE_FIELDS.filter(({ name }) => hasKeeper || name !== 'keeperMinutes').map((field) => (
-          <Field key={field.name} label={field.label} style={styles.field}>
+          <Field key={field.name} label={field.label} style={[styles.field, { minWidth: MIN_FIELD_WIDTH * fontScale }]}>
             <FormTextField
               isBare
               {...field}
@@ -155,4 +159,7 @@ export function PlayerMinutesSheet({ record, player, onClose }: PlayerMinutesShe
   );
 }
 
-const styles = StyleSheet.create({ fields: { flexDirection: 'row', gap: spacing.sm }, field: { flex: 1 } });
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  field: { flex: 1 },
+});
