@@ -20,7 +20,7 @@ function storeAppearance(namespace: string, appearance: Appearance): void {
 /** Returns real expo-sqlite with browser stand-ins for the rest, and installs `window.previewControls`. */
 export function createPreviewServices(options: PreviewOptions): Services {
   const namespace = options.demo ? `demo-${options.demo}` : 'evenside';
-  const clock = createPreviewClock(namespace, options.clockRate);
+  const clock = createPreviewClock(namespace, options);
   const failureSwitch: FailureSwitch = { failure: options.fail };
   if (options.appearance) storeAppearance(namespace, options.appearance);
 

@@ -7,6 +7,8 @@ export type Failure = z.infer<typeof failureSchema>;
 const previewOptionsSchema = z.object({
   /** Loads demo data into a database and a key-value prefix of its own. */
   demo: z.enum(['season', 'overfull']).optional(),
+  /** The local time on the app's clock when the tab first opens, such as "2027-01-11T09:00". */
+  startTime: z.iso.datetime({ local: true }).optional(),
   /** Seconds on the app's clock per real second. */
   clockRate: z.coerce.number().min(0).default(1),
   /** Overwrites the stored appearance preference at launch. */

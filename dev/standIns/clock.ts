@@ -1,16 +1,17 @@
 import type { Clock } from '@/services/types';
+import type { PreviewOptions } from '../options';
 import { createStoredValue } from './storedValue';
 
 export interface PreviewClock extends Clock {
   advance(milliseconds: number): void;
 }
 
-/** Returns a clock that runs at `rate` times real speed. It is continuous over a reload, and a new tab resets it. */
-export function createPreviewClock(namespace: string, rate: number): PreviewClock {
+/** Returns a clock that runs at `clockRate` times real speed. It is continuous over a reload; a new tab resets it. */
+export function createPreviewClock(namespace: string, { startTime, clockRate: rate }: PreviewOptions): PreviewClock {
   const launchTime = Date.now();
   const storedAnchor = createStoredValue(sessionStorage, `${namespace}:clock`, {
     realTime: launchTime,
-    appTime: launchTime,
+    appTime: startTime ? Date.parse(startTime) : launchTime,
     rate,
   });
   let anchor = storedAnchor.read();
