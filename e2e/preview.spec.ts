@@ -1,10 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 import { findControlProblems } from './support/audit';
-import { openPreview, reloadPreview, setFailure } from './support/preview';
+import { openPreview, reloadPreview, SEASON } from './support/preview';
+import { fillDisk, fillField, runSteps } from './support/steps';
 
 async function submitTeamForm(page: Page): Promise<void> {
-  await page.getByRole('textbox', { name: 'Team name' }).fill('Hilltop U9');
-  await page.getByRole('button', { name: 'Create team' }).click();
+  await runSteps(page, [fillField('Team name', 'Hilltop U9'), 'Create team']);
 }
 
 test('a new team is still there after a reload', async ({ page }) => {
@@ -19,7 +19,7 @@ test('a new team is still there after a reload', async ({ page }) => {
 
 test('a full disk shows an error and keeps the form', async ({ page }) => {
   await openPreview(page);
-  await setFailure(page, 'write');
+  await runSteps(page, [fillDisk]);
 
   await submitTeamForm(page);
 
@@ -28,7 +28,7 @@ test('a full disk shows an error and keeps the form', async ({ page }) => {
 });
 
 test('the demo leaves the real database empty', async ({ page }) => {
-  await openPreview(page, 'demo=season');
+  await openPreview(page, SEASON);
   await expect(page.getByRole('button', { name: /Riverside U10/ })).toBeVisible();
 
   await openPreview(page);

@@ -1,18 +1,20 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openPreview } from './support/preview';
+import { PLAYED_MATCH } from './support/flows';
+import { openPreview, SEASON } from './support/preview';
+import { runSteps, waitForControl, waitForStableSheets } from './support/steps';
 
-/** Longer than a sheet's opening and closing animations. */
+/** Longer than a sheet's closing animation. */
 const SHEET_ANIMATION_MS = 800;
 
 async function openNewEvent(page: Page): Promise<void> {
-  await openPreview(page, 'demo=season');
-  await page
-    .getByRole('button', { name: /Castle Park/ })
-    .first()
-    .click();
-  await page.getByRole('button', { name: 'Match record' }).click();
-  await page.getByRole('button', { name: 'Add event' }).click();
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await openPreview(page, SEASON);
+  await runSteps(page, [
+    PLAYED_MATCH,
+    'Match record',
+    'Add event',
+    waitForControl('dialog', 'New event'),
+    waitForStableSheets,
+  ]);
 }
 
 function tapAboveSheet(page: Page): Promise<void> {

@@ -3,16 +3,16 @@ import { renderTeamSheet } from '@/engine/share/renderTeamSheet';
 import { buildSharedPlan } from '../test/builders/buildSharedPlan';
 import { buildSquad } from '../test/builders/entities';
 import { SMALL_PHONE } from './support/phones';
-import { openPreview } from './support/preview';
-import { generateRota, getButton, getStartingCell, openRotaSettings } from './support/rota';
+import { GENERATE_ROTA, getStartingCell, openRotaSettings } from './support/flows';
+import { openPreview, OVERFULL, SEASON } from './support/preview';
+import { getButton, runSteps, waitForText } from './support/steps';
 
 /** Longer than the hold that starts a drag. */
 const HOLD_DURATION_MS = 700;
 
 async function openRotaPreview(page: Page): Promise<void> {
-  await openPreview(page, 'demo=season');
-  await openRotaSettings(page, ['Kai']);
-  await generateRota(page);
+  await openPreview(page, SEASON);
+  await runSteps(page, [...openRotaSettings(['Kai']), ...GENERATE_ROTA]);
 }
 
 async function getPlayerName(cell: Locator): Promise<string> {
@@ -65,8 +65,7 @@ for (const { playerCount, fixture } of SHEET_CASES) {
 
 test('notes leave the first row of the grid in view on a small phone', async ({ page }) => {
   await page.setViewportSize(SMALL_PHONE.viewport);
-  await openPreview(page, 'demo=overfull');
-  await getButton(page, 'View rota').click();
-  await page.getByText('Constraints limit fairness').waitFor();
+  await openPreview(page, OVERFULL);
+  await runSteps(page, ['View rota', waitForText('Constraints limit fairness')]);
   await expect(getButton(page, /, minute 0:/).first()).toBeInViewport({ ratio: 1 });
 });

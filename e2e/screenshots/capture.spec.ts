@@ -3,10 +3,8 @@
 //   npm run screenshots -- --grep squad- --project dark-390    only matching scene names, in one variant
 //   PREVIEW_URL=http://localhost:8081 npm run screenshots      reuses a running `npm run dev`, which is much faster
 // To add scenes, export `scenes: Scene[]` from a new file in scenes/ (see scenes/launch.ts). Each starts on new storage.
-// A scene's `query` takes the options of dev/options.ts: demo=season|overfull, fail=open|read|write, clockRate=60,
-// notifications=denied|undetermined, exactAlarms=denied, photos=denied. Its `steps` can call `advanceClock`,
-// `setFailure` and `reloadPreview` from ../support/preview. A failed scene leaves a picture in test-results/.
-// Screens under the top one stay in the page: select by role, or add `.filter({ visible: true })` to a text locator.
+// A scene's `query` takes the options of dev/options.ts, and its `steps` come from ../support/steps and
+// ../support/flows. A failed scene leaves a picture in test-results/.
 // `npm run test:e2e -- audit --grep squad-` checks the same scenes for touch targets, names and console errors.
 import path from 'node:path';
 import { test } from '@playwright/test';

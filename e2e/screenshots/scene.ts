@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { Appearance } from '@/types/preferences';
 import { openPreview } from '../support/preview';
+import { runSteps, waitForStableSheets, type Step } from '../support/steps';
 
 /** Longer than the app's slowest transition. */
 const TRANSITION_TIMEOUT_MS = 600;
@@ -12,10 +13,14 @@ const TRANSITION_TIMEOUT_MS = 600;
 export interface Scene {
   /** Unique and in kebab case, starting with the area: "squad-empty". */
   name: string;
-  /** The options of dev/options.ts, such as "demo=season&fail=write". Without it the app is a fresh install. */
-  query?: string;
-  /** Leads from the first screen to the state, and waits until it shows. */
-  steps?(page: Page): Promise<void>;
+  /** The options of dev/options.ts, such as "demo=season&fail=write". */
+  query: string;
+  /** Lead from the first screen to the state. */
+  steps: readonly Step[];
+}
+
+export function buildScene(name: string, query: string, steps: readonly Step[] = []): Scene {
+  return { name, query, steps };
 }
 
 export function listScenes(): Scene[] {
@@ -25,7 +30,8 @@ export function listScenes(): Scene[] {
 }
 
 export async function showScene(page: Page, scene: Scene, appearance: Appearance): Promise<void> {
-  await openPreview(page, `appearance=${appearance}&${scene.query ?? ''}`);
-  await scene.steps?.(page);
+  await openPreview(page, `appearance=${appearance}&${scene.query}`);
+  await runSteps(page, scene.steps);
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await waitForStableSheets(page);
 }

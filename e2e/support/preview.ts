@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
-import type {} from '../../dev/controls';
-import type { Failure } from '../../dev/options';
 import { LARGE_PHONE, SMALL_PHONE } from './phones';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
+
+/** A Monday. Demo dates and rota seeds derive from it, so every run gets the same fixtures and rotas. */
+export const START_TIME = '2027-01-11T09:00';
+
+export const FRESH_INSTALL = '';
+export const SEASON = 'demo=season';
+export const OVERFULL = 'demo=overfull';
 
 async function emulateSafeArea(page: Page): Promise<void> {
   const { insets } = page.viewportSize()?.width === SMALL_PHONE.viewport.width ? SMALL_PHONE : LARGE_PHONE;
@@ -15,10 +20,13 @@ async function waitForFirstScreen(page: Page): Promise<void> {
   await page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
-/** Opens the app with a phone's safe area. `query` holds the options of dev/options.ts, such as "demo=season". */
-export async function openPreview(page: Page, query = ''): Promise<void> {
+/**
+ * Opens the app with a phone's safe area and its clock stopped at `START_TIME`.
+ * `query` holds the options of dev/options.ts, which override those defaults.
+ */
+export async function openPreview(page: Page, query = FRESH_INSTALL): Promise<void> {
   await emulateSafeArea(page);
-  await page.goto(`/?${query}`);
+  await page.goto(`/?startTime=${START_TIME}&clockRate=0&${query}`);
   await waitForFirstScreen(page);
 }
 
@@ -26,13 +34,4 @@ export async function openPreview(page: Page, query = ''): Promise<void> {
 export async function reloadPreview(page: Page): Promise<void> {
   await page.reload();
   await waitForFirstScreen(page);
-}
-
-export async function advanceClock(page: Page, minuteCount: number): Promise<void> {
-  await page.evaluate((milliseconds) => window.previewControls.advanceClock(milliseconds), minuteCount * 60_000);
-}
-
-/** Makes later reads or writes fail; `undefined` ends the failure. */
-export async function setFailure(page: Page, failure: Failure | undefined): Promise<void> {
-  await page.evaluate((value) => window.previewControls.setFailure(value), failure);
 }

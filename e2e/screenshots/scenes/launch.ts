@@ -1,14 +1,10 @@
-import type { Scene } from '../scene';
+import { FRESH_INSTALL, OVERFULL, SEASON } from '../../support/preview';
+import { openTab } from '../../support/steps';
+import { buildScene, type Scene } from '../scene';
 
 export const scenes: Scene[] = [
-  { name: 'launch-fresh-install' },
-  { name: 'launch-database-error', query: 'fail=open' },
-  { name: 'launch-overfull', query: 'demo=overfull' },
-  {
-    name: 'launch-squad-tab',
-    query: 'demo=season',
-    async steps(page) {
-      await page.getByRole('tab', { name: 'Squad' }).click();
-    },
-  },
+  buildScene('launch-fresh-install', FRESH_INSTALL),
+  buildScene('launch-database-error', 'fail=open'),
+  buildScene('launch-overfull', OVERFULL),
+  buildScene('launch-squad-tab', SEASON, [openTab('Squad')]),
 ];

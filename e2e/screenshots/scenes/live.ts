@@ -1,78 +1,48 @@
 import type { Page } from '@playwright/test';
-import { advanceClock, setFailure } from '../../support/preview';
-import type { Scene } from '../scene';
-
-const SEASON = 'demo=season';
-const OVERFULL = 'demo=overfull';
-
-/** A name or pattern presses that button, a number advances the clock by minutes, and a function does anything else. */
-type Step = string | RegExp | number | ((page: Page) => Promise<unknown>);
-
-async function runStep(page: Page, step: Step): Promise<void> {
-  if (typeof step === 'function') await step(page);
-  else if (typeof step === 'number') await advanceClock(page, step);
-  else await page.getByRole('button', { name: step, exact: true }).last().click();
-  // The closing sheet of one step must be gone before the next selects a button.
-  await page.waitForTimeout(400);
-}
-
-function buildScene(name: string, query: string, steps: readonly Step[]): Scene {
-  return {
-    name: `live-${name}`,
-    query,
-    async steps(page) {
-      for (const step of steps) await runStep(page, step);
-    },
-  };
-}
-
-function pickPlayer(index: number): Step {
-  return (page) =>
-    page
-      .getByRole('dialog')
-      .getByRole('button')
-      .filter({ hasText: /\d+ min/ })
-      .nth(index)
-      .click();
-}
-
-function clickRole(role: 'tab' | 'radio' | 'checkbox', name: string | RegExp): Step {
-  return (page) => page.getByRole(role, { name }).first().click();
-}
-
-const waitForKickOff: Step = (page) => page.getByRole('button', { name: 'Pause' }).waitFor();
+import { KICK_OFF, NEXT_MATCH, pickPlayer, PLANNED_MATCH } from '../../support/flows';
+import { OVERFULL, SEASON } from '../../support/preview';
+import { advanceClock, chooseOption, fillDisk, openTab, scrollToText, type Step } from '../../support/steps';
+import { buildScene, type Scene } from '../scene';
 
 async function waitForToastToHide(page: Page): Promise<void> {
   await page.getByRole('status').waitFor();
   await page.getByRole('status').waitFor({ state: 'hidden' });
 }
 
-const OPEN: Step[] = [/Hillside Colts.*Rota ready/, 'Start match'];
-const KICK_OFF: Step[] = [...OPEN, 'Kick off', waitForKickOff];
-const OPEN_OVERFULL: Step[] = [/Next match/, 'Start match'];
-const KICK_OFF_OVERFULL: Step[] = [...OPEN_OVERFULL, 'Kick off', waitForKickOff];
-const OPEN_U8: Step[] = [/switch team/, clickRole('radio', /Riverside U8/)];
-const KICK_OFF_QUARTERS: Step[] = [...OPEN_U8, /Brook Street/, 'Start match', 'Kick off', waitForKickOff];
-const KICK_OFF_NO_BENCH: Step[] = [...OPEN_U8, /Fairview Foxes/, 'Start match', 'Kick off', waitForKickOff];
+const OPEN: Step[] = [PLANNED_MATCH, 'Start match'];
+const RUNNING: Step[] = [...OPEN, ...KICK_OFF];
+const OPEN_OVERFULL: Step[] = [NEXT_MATCH, 'Start match'];
+const RUNNING_OVERFULL: Step[] = [...OPEN_OVERFULL, ...KICK_OFF];
+const OPEN_U8: Step[] = [/switch team/, chooseOption(/Riverside U8/)];
+const RUNNING_QUARTERS: Step[] = [...OPEN_U8, /Brook Street/, 'Start match', ...KICK_OFF];
+const RUNNING_NO_BENCH: Step[] = [...OPEN_U8, /Fairview Foxes/, 'Start match', ...KICK_OFF];
 const GOAL: Step[] = ['Goal', pickPlayer(0)];
 const KEEPER = /, Goalkeeper, /;
 const MIDFIELDER = /, Midfield, /;
 
 export const scenes: Scene[] = [
-  buildScene('before-kick-off', SEASON, OPEN),
-  buildScene('before-kick-off-permission', `${SEASON}&notifications=undetermined`, OPEN),
-  buildScene('before-kick-off-overfull', OVERFULL, OPEN_OVERFULL),
-  buildScene('running', SEASON, [...KICK_OFF, 7, ...GOAL, 'Goal against', ...GOAL, 11.6, waitForToastToHide]),
-  buildScene('goal-toast', SEASON, [...KICK_OFF, 7, ...GOAL]),
-  buildScene('change-due', SEASON, [...KICK_OFF, 5]),
-  buildScene('change-held', SEASON, [...KICK_OFF, 5, 'Not yet', waitForToastToHide]),
-  buildScene('paused', SEASON, [...KICK_OFF, 3, 'Pause']),
-  buildScene('added-time', SEASON, [...KICK_OFF, 26.3]),
-  buildScene('half-time', SEASON, [...KICK_OFF, 25, 'Half-time', waitForToastToHide]),
-  buildScene('late-arrival', SEASON, [...KICK_OFF, 17, 'Late arrival', 'Leo', waitForToastToHide]),
-  buildScene('sin-bin', SEASON, [
-    ...KICK_OFF,
-    2,
+  buildScene('live-before-kick-off', SEASON, OPEN),
+  buildScene('live-before-kick-off-permission', `${SEASON}&notifications=undetermined`, OPEN),
+  buildScene('live-before-kick-off-overfull', OVERFULL, OPEN_OVERFULL),
+  buildScene('live-running', SEASON, [
+    ...RUNNING,
+    advanceClock(7),
+    ...GOAL,
+    'Goal against',
+    ...GOAL,
+    advanceClock(11.6),
+    waitForToastToHide,
+  ]),
+  buildScene('live-goal-toast', SEASON, [...RUNNING, advanceClock(7), ...GOAL]),
+  buildScene('live-change-due', SEASON, [...RUNNING, advanceClock(5)]),
+  buildScene('live-change-held', SEASON, [...RUNNING, advanceClock(5), 'Not yet', waitForToastToHide]),
+  buildScene('live-paused', SEASON, [...RUNNING, advanceClock(3), 'Pause']),
+  buildScene('live-added-time', SEASON, [...RUNNING, advanceClock(26.3)]),
+  buildScene('live-half-time', SEASON, [...RUNNING, advanceClock(25), 'Half-time', waitForToastToHide]),
+  buildScene('live-late-arrival', SEASON, [...RUNNING, advanceClock(17), 'Late arrival', 'Leo', waitForToastToHide]),
+  buildScene('live-sin-bin', SEASON, [
+    ...RUNNING,
+    advanceClock(2),
     'Card',
     pickPlayer(0),
     MIDFIELDER,
@@ -80,54 +50,75 @@ export const scenes: Scene[] = [
     'Start sin bin',
     waitForToastToHide,
   ]),
-  buildScene('power-play', SEASON, [...KICK_OFF, 2, 'More', /^Power play/, pickPlayer(0), waitForToastToHide]),
-  buildScene('quarter-break', SEASON, [...KICK_OFF_QUARTERS, 10, 'Break']),
-  buildScene('no-bench', SEASON, [...KICK_OFF_NO_BENCH, 7]),
-  buildScene('notifications-off', `${SEASON}&notifications=denied`, [...KICK_OFF, 2]),
-  buildScene('full-disk', SEASON, [...KICK_OFF, (page) => setFailure(page, 'write'), 'Goal against']),
-  buildScene('overfull', OVERFULL, [...KICK_OFF_OVERFULL, 13]),
-  buildScene('overfull-change-due', `${OVERFULL}&exactAlarms=denied`, [...KICK_OFF_OVERFULL, 10]),
-  buildScene('overfull-goal-sheet', OVERFULL, [...KICK_OFF_OVERFULL, 'Goal']),
-  buildScene('overfull-change-sheet', OVERFULL, [...KICK_OFF_OVERFULL, 7, /Next change/]),
-  buildScene('sheet-goal', SEASON, [...KICK_OFF, 7, 'Goal']),
-  buildScene('sheet-assist', SEASON, [...KICK_OFF, 7, ...GOAL, 'Assist']),
-  buildScene('sheet-penalty', SEASON, [...KICK_OFF, 7, 'Penalty']),
-  buildScene('sheet-card', SEASON, [...KICK_OFF, 7, 'Card', clickRole('radio', 'Sin bin')]),
-  buildScene('sheet-player', SEASON, [...KICK_OFF, 7, MIDFIELDER]),
-  buildScene('sheet-swap', SEASON, [...KICK_OFF, 7, MIDFIELDER, 'Swap']),
-  buildScene('sheet-keeper', SEASON, [...KICK_OFF, 7, KEEPER, 'Red card']),
-  buildScene('sheet-vacant-slot', SEASON, [
-    ...KICK_OFF,
-    7,
+  buildScene('live-power-play', SEASON, [
+    ...RUNNING,
+    advanceClock(2),
+    'More',
+    /^Power play/,
+    pickPlayer(0),
+    waitForToastToHide,
+  ]),
+  buildScene('live-quarter-break', SEASON, [...RUNNING_QUARTERS, advanceClock(10), 'Break']),
+  buildScene('live-no-bench', SEASON, [...RUNNING_NO_BENCH, advanceClock(7)]),
+  buildScene('live-notifications-off', `${SEASON}&notifications=denied`, [...RUNNING, advanceClock(2)]),
+  buildScene('live-full-disk', SEASON, [...RUNNING, fillDisk, 'Goal against']),
+  buildScene('live-overfull', OVERFULL, [...RUNNING_OVERFULL, advanceClock(13)]),
+  buildScene('live-overfull-change-due', `${OVERFULL}&exactAlarms=denied`, [...RUNNING_OVERFULL, advanceClock(10)]),
+  buildScene('live-overfull-goal-sheet', OVERFULL, [...RUNNING_OVERFULL, 'Goal']),
+  buildScene('live-overfull-change-sheet', OVERFULL, [...RUNNING_OVERFULL, advanceClock(7), /Next change/]),
+  buildScene('live-sheet-goal', SEASON, [...RUNNING, advanceClock(7), 'Goal']),
+  buildScene('live-sheet-assist', SEASON, [...RUNNING, advanceClock(7), ...GOAL, 'Assist']),
+  buildScene('live-sheet-penalty', SEASON, [...RUNNING, advanceClock(7), 'Penalty']),
+  buildScene('live-sheet-card', SEASON, [...RUNNING, advanceClock(7), 'Card', chooseOption('Sin bin')]),
+  buildScene('live-sheet-player', SEASON, [...RUNNING, advanceClock(7), MIDFIELDER]),
+  buildScene('live-sheet-swap', SEASON, [...RUNNING, advanceClock(7), MIDFIELDER, 'Swap']),
+  buildScene('live-sheet-keeper', SEASON, [...RUNNING, advanceClock(7), KEEPER, 'Red card']),
+  buildScene('live-sheet-vacant-slot', SEASON, [
+    ...RUNNING,
+    advanceClock(7),
     KEEPER,
     'Injury/off',
     'Move an outfield player into goal',
-    'Jude',
+    pickPlayer(0),
   ]),
-  buildScene('sheet-replacement', SEASON, [...KICK_OFF, 7, 'Injury/off', pickPlayer(1)]),
-  buildScene('sheet-arrival', SEASON, [...KICK_OFF, 7, 'Late arrival']),
-  buildScene('sheet-change', SEASON, [...KICK_OFF, 7, /Next change/]),
-  buildScene('sheet-forecast', SEASON, [...KICK_OFF, 17, 'Late arrival', 'Leo', waitForToastToHide, /under 50%/]),
-  buildScene('sheet-end-early', SEASON, [...KICK_OFF, 18, 'Half-time']),
-  buildScene('sheet-full-time', SEASON, [...KICK_OFF, 25, 'Half-time', 'Start 2nd half', 25, 'Full time']),
-  buildScene('sheet-clock', SEASON, [...KICK_OFF, 7, 'More', /^Correct the clock/]),
-  buildScene('sheet-events', SEASON, [
-    ...KICK_OFF,
-    7,
+  buildScene('live-sheet-replacement', SEASON, [...RUNNING, advanceClock(7), 'Injury/off', pickPlayer(1)]),
+  buildScene('live-sheet-arrival', SEASON, [...RUNNING, advanceClock(7), 'Late arrival']),
+  buildScene('live-sheet-change', SEASON, [...RUNNING, advanceClock(7), /Next change/]),
+  buildScene('live-sheet-forecast', SEASON, [
+    ...RUNNING,
+    advanceClock(17),
+    'Late arrival',
+    'Leo',
+    waitForToastToHide,
+    /under 50%/,
+  ]),
+  buildScene('live-sheet-end-early', SEASON, [...RUNNING, advanceClock(18), 'Half-time']),
+  buildScene('live-sheet-full-time', SEASON, [
+    ...RUNNING,
+    advanceClock(25),
+    'Half-time',
+    'Start 2nd half',
+    advanceClock(25),
+    'Full time',
+  ]),
+  buildScene('live-sheet-clock', SEASON, [...RUNNING, advanceClock(7), 'More', /^Correct the clock/]),
+  buildScene('live-sheet-events', SEASON, [
+    ...RUNNING,
+    advanceClock(7),
     ...GOAL,
     'Assist',
     pickPlayer(0),
-    4,
+    advanceClock(4),
     'Save',
     'More',
     /^Match events/,
   ]),
-  buildScene('sheet-undo', SEASON, [...KICK_OFF, 5, 'Undo']),
-  buildScene('sheet-menu', SEASON, [...KICK_OFF, 'More']),
-  buildScene('discard', SEASON, [...KICK_OFF, 'More', /^Discard this match/]),
-  buildScene('bar', SEASON, [...KICK_OFF, 'Back', 'Back', clickRole('tab', 'Squad'), 5]),
-  buildScene('alert-settings', `${SEASON}&notifications=denied`, [
-    clickRole('tab', 'Settings'),
-    (page) => page.getByRole('button', { name: /Send a test alert/ }).scrollIntoViewIfNeeded(),
+  buildScene('live-sheet-undo', SEASON, [...RUNNING, advanceClock(5), 'Undo']),
+  buildScene('live-sheet-menu', SEASON, [...RUNNING, 'More']),
+  buildScene('live-discard', SEASON, [...RUNNING, 'More', /^Discard this match/]),
+  buildScene('live-bar', SEASON, [...RUNNING, 'Back', 'Back', openTab('Squad'), advanceClock(5)]),
+  buildScene('live-alert-settings', `${SEASON}&notifications=denied`, [
+    openTab('Settings'),
+    scrollToText(/Send a test alert/),
   ]),
 ];

@@ -1,54 +1,30 @@
 import { expect, type Page } from '@playwright/test';
-import { setFailure } from '../../support/preview';
-import type { Scene } from '../scene';
+import { NEXT_MATCH } from '../../support/flows';
+import { OVERFULL, SEASON } from '../../support/preview';
+import {
+  chooseOption,
+  failReads,
+  fillDisk,
+  fillField,
+  getButton,
+  pressControl,
+  pressLocator,
+  scrollToText,
+  waitForText,
+  type Step,
+} from '../../support/steps';
+import { buildScene, type Scene } from '../scene';
 
-const SHEET_ANIMATION_MS = 800;
 const ROW_CLICK_TIMEOUT_MS = 5000;
 
-type Step = (page: Page) => Promise<void>;
-
-function pressControl(name: string | RegExp, role: 'button' | 'radio' | 'switch' | 'checkbox' = 'button'): Step {
-  return (page) => page.getByRole(role, { name, exact: true }).first().click();
-}
-
-function fillField(name: string | RegExp, text: string): Step {
-  return (page) => page.getByRole('textbox', { name, exact: true }).first().fill(text);
-}
-
-function chooseOption(groupName: string, index: number): Step {
-  return (page) => page.getByRole('radiogroup', { name: groupName }).getByRole('radio').nth(index).click();
-}
-
-function scrollToText(text: string | RegExp): Step {
-  return (page) =>
-    page
-      .getByText(text, { exact: true })
-      .filter({ visible: true })
-      .first()
-      .evaluate((element) => {
-        element.style.scrollMarginTop = '24px';
-        element.scrollIntoView({ block: 'start' });
-      });
-}
-
-function waitForText(text: string | RegExp): Step {
-  return (page) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
-}
-
-function createScene(name: string, demo: 'season' | 'overfull', steps: readonly Step[]): Scene {
-  return {
-    name,
-    query: `demo=${demo}`,
-    async steps(page) {
-      for (const step of steps) await step(page);
-    },
-  };
+function chooseInGroup(groupName: string, index: number): Step {
+  return pressLocator((page) => page.getByRole('radiogroup', { name: groupName }).getByRole('radio').nth(index));
 }
 
 /** The list is virtualised, so a played match exists in the page only once it is near the viewport. */
 async function openPlayedFixture(page: Page): Promise<void> {
   const row = page.getByRole('button', { name: /equal minutes|minutes within/ }).first();
-  await page.getByRole('button', { name: /Next match/i }).hover();
+  await getButton(page, NEXT_MATCH).hover();
   // A page that loads meanwhile can unmount the row again.
   await expect(async () => {
     while (!(await row.isVisible())) await page.mouse.wheel(0, 400);
@@ -56,149 +32,112 @@ async function openPlayedFixture(page: Page): Promise<void> {
   }).toPass({ intervals: [0] });
 }
 
-const fillDisk: Step = (page) => setFailure(page, 'write');
-const failReads: Step = (page) => setFailure(page, 'read');
-/** A control that is used while its sheet slides in makes the browser scroll the whole sheet. */
-const waitForSheet: Step = (page) => page.waitForTimeout(SHEET_ANIMATION_MS);
-const addOurGoal = pressControl(/^Add a goal for/);
+const ADD_OUR_GOAL = /^Add a goal for/;
 
-const RECORD = [openPlayedFixture, pressControl('Match record'), waitForText('Timeline')];
-const MINUTES = [...RECORD, pressControl('Minutes', 'radio')];
-const PLAYER_SHEET = [...MINUTES, pressControl(/\d+ min, as planned, Started/), waitForSheet];
-const RATINGS = [...RECORD, pressControl('Ratings', 'radio')];
-const GOAL_SHEET = [...RECORD, pressControl(/, Goal · Assist/), waitForSheet];
-const RESULT_FORM = [pressControl(/Next match/i), pressControl('Enter result')];
-const SAVE_RESULT = [pressControl('Save result'), waitForText('Timeline')];
+const RECORD = [openPlayedFixture, 'Match record', waitForText(/^Timeline$/)];
+const MINUTES = [...RECORD, chooseOption('Minutes')];
+const PLAYER_SHEET = [...MINUTES, /\d+ min, as planned, Started/];
+const RATINGS = [...RECORD, chooseOption('Ratings')];
+const GOAL_SHEET = [...RECORD, /, Goal · Assist/];
+const RESULT_FORM = [NEXT_MATCH, 'Enter result'];
+const SAVE_RESULT = ['Save result', waitForText(/^Timeline$/)];
 const SAVED_RESULT = [...RESULT_FORM, ...SAVE_RESULT];
 const NAMED_SCORER = [
   ...RESULT_FORM,
-  addOurGoal,
-  addOurGoal,
-  pressControl(/No scorer named/),
-  chooseOption('Scorer', 7),
-  pressControl('Save event'),
+  ADD_OUR_GOAL,
+  ADD_OUR_GOAL,
+  /No scorer named/,
+  chooseInGroup('Scorer', 7),
+  'Save event',
 ];
 
 export const scenes: Scene[] = [
-  createScene('record-timeline', 'season', RECORD),
-  createScene('record-timeline-changes', 'season', [
+  buildScene('record-timeline', SEASON, RECORD),
+  buildScene('record-timeline-changes', SEASON, [
     ...RECORD,
-    pressControl(/^Show \d+ changes/, 'switch'),
+    pressControl('switch', /^Show \d+ changes/),
     scrollToText('Timeline'),
   ]),
-  createScene('record-timeline-overfull', 'overfull', RECORD),
-  createScene('record-timeline-empty', 'season', SAVED_RESULT),
-  createScene('record-manual', 'season', [...NAMED_SCORER, ...SAVE_RESULT]),
-  createScene('record-load-error', 'season', [
-    openPlayedFixture,
-    scrollToText('Match record'),
-    failReads,
-    pressControl('Match record'),
-  ]),
-  createScene('record-event-new', 'season', [...RECORD, pressControl('Add event')]),
-  createScene('record-event-goal', 'season', GOAL_SHEET),
-  createScene('record-event-overfull', 'overfull', GOAL_SHEET),
-  createScene('record-event-new-overfull', 'overfull', [...RECORD, pressControl('Add event')]),
-  createScene('record-event-discard', 'season', [...GOAL_SHEET, fillField('Minute', '14'), pressControl('Close')]),
-  createScene('record-event-save-error', 'season', [
+  buildScene('record-timeline-overfull', OVERFULL, RECORD),
+  buildScene('record-timeline-empty', SEASON, SAVED_RESULT),
+  buildScene('record-manual', SEASON, [...NAMED_SCORER, ...SAVE_RESULT]),
+  buildScene('record-load-error', SEASON, [openPlayedFixture, scrollToText('Match record'), failReads, 'Match record']),
+  buildScene('record-event-new', SEASON, [...RECORD, 'Add event']),
+  buildScene('record-event-goal', SEASON, GOAL_SHEET),
+  buildScene('record-event-overfull', OVERFULL, GOAL_SHEET),
+  buildScene('record-event-new-overfull', OVERFULL, [...RECORD, 'Add event']),
+  buildScene('record-event-discard', SEASON, [...GOAL_SHEET, fillField('Minute', '14'), 'Close']),
+  buildScene('record-event-save-error', SEASON, [
     ...GOAL_SHEET,
     fillDisk,
-    pressControl('Save event'),
+    'Save event',
     waitForText(/storage is full/),
   ]),
-  createScene('record-manual-change', 'season', [
+  buildScene('record-manual-change', SEASON, [
     ...SAVED_RESULT,
-    pressControl('Add event'),
-    waitForSheet,
-    pressControl('Change', 'radio'),
-    waitForSheet,
-    chooseOption('Came on', 1),
-    chooseOption('Went off', 2),
+    'Add event',
+    chooseOption('Change'),
+    chooseInGroup('Came on', 1),
+    chooseInGroup('Went off', 2),
     fillField('Minute', '20'),
   ]),
-  createScene('record-event-delete', 'season', [...GOAL_SHEET, pressControl('Delete event')]),
-  createScene('record-event-change', 'season', [
+  buildScene('record-event-delete', SEASON, [...GOAL_SHEET, 'Delete event']),
+  buildScene('record-event-change', SEASON, [
     ...RECORD,
-    pressControl(/^Show \d+ changes/, 'switch'),
-    pressControl(/ on for /),
-    waitForSheet,
+    pressControl('switch', /^Show \d+ changes/),
+    / on for /,
     fillField('Minute', '3'),
   ]),
-  createScene('record-event-invalid', 'season', [
-    ...RECORD,
-    pressControl('Add event'),
-    waitForSheet,
-    pressControl('Injury/off', 'radio'),
-    waitForSheet,
-    pressControl('Save event'),
-  ]),
-  createScene('record-minutes', 'season', [...MINUTES, scrollToText('Timeline')]),
-  createScene('record-minutes-overfull', 'overfull', [...MINUTES, scrollToText('Timeline')]),
-  createScene('record-minutes-edited', 'season', [
+  buildScene('record-event-invalid', SEASON, [...RECORD, 'Add event', chooseOption('Injury/off'), 'Save event']),
+  buildScene('record-minutes', SEASON, [...MINUTES, scrollToText('Timeline')]),
+  buildScene('record-minutes-overfull', OVERFULL, [...MINUTES, scrollToText('Timeline')]),
+  buildScene('record-minutes-edited', SEASON, [
     ...PLAYER_SHEET,
     fillField('Played', '28'),
-    pressControl('Save minutes'),
+    'Save minutes',
     scrollToText(/^The minutes add up/),
   ]),
-  createScene('record-player-sheet', 'season', PLAYER_SHEET),
-  createScene('record-player-invalid', 'season', [
-    ...PLAYER_SHEET,
-    fillField('Played', '99'),
-    pressControl('Save minutes'),
-  ]),
-  createScene('record-player-overfull', 'overfull', PLAYER_SHEET),
-  createScene('record-player-remove', 'season', [...PLAYER_SHEET, pressControl('Wasn’t there')]),
-  createScene('record-add-player', 'season', [...MINUTES, pressControl(/^Add a player/)]),
-  createScene('record-time-played', 'season', [
-    ...MINUTES,
-    pressControl(/^Time played/),
-    waitForSheet,
-    pressControl('Decrease 2nd half minutes'),
-  ]),
-  createScene('record-ratings', 'season', [...RATINGS, scrollToText('Timeline')]),
-  createScene('record-ratings-overfull', 'overfull', [...RATINGS, scrollToText('Timeline')]),
-  createScene('record-ratings-empty', 'season', [...SAVED_RESULT, pressControl('Ratings', 'radio')]),
-  createScene('record-share', 'season', [...RECORD, pressControl('Share a summary')]),
-  createScene('record-share-overfull', 'overfull', [
+  buildScene('record-player-sheet', SEASON, PLAYER_SHEET),
+  buildScene('record-player-invalid', SEASON, [...PLAYER_SHEET, fillField('Played', '99'), 'Save minutes']),
+  buildScene('record-player-overfull', OVERFULL, PLAYER_SHEET),
+  buildScene('record-player-remove', SEASON, [...PLAYER_SHEET, 'Wasn’t there']),
+  buildScene('record-add-player', SEASON, [...MINUTES, /^Add a player/]),
+  buildScene('record-time-played', SEASON, [...MINUTES, /^Time played/, 'Decrease 2nd half minutes']),
+  buildScene('record-ratings', SEASON, [...RATINGS, scrollToText('Timeline')]),
+  buildScene('record-ratings-overfull', OVERFULL, [...RATINGS, scrollToText('Timeline')]),
+  buildScene('record-ratings-empty', SEASON, [...SAVED_RESULT, chooseOption('Ratings')]),
+  buildScene('record-share', SEASON, [...RECORD, 'Share a summary']),
+  buildScene('record-share-overfull', OVERFULL, [
     ...RECORD,
-    pressControl('Share a summary'),
-    waitForSheet,
-    pressControl(/^Add the score/, 'switch'),
+    'Share a summary',
+    pressControl('switch', /^Add the score/),
   ]),
-  createScene('record-clear', 'season', [...RECORD, pressControl('Clear result')]),
-  createScene('record-post-match-new', 'season', [
-    ...NAMED_SCORER,
-    pressControl('Save result'),
-    pressControl('Rate players'),
-  ]),
-  createScene('record-post-match', 'season', [
+  buildScene('record-clear', SEASON, [...RECORD, 'Clear result']),
+  buildScene('record-post-match-new', SEASON, [...NAMED_SCORER, 'Save result', 'Rate players']),
+  buildScene('record-post-match', SEASON, [openPlayedFixture, 'Edit ratings', scrollToText('How did they do?')]),
+  buildScene('record-post-match-overfull', OVERFULL, [openPlayedFixture, 'Edit ratings']),
+  buildScene('record-post-match-save-error', SEASON, [
     openPlayedFixture,
-    pressControl('Edit ratings'),
-    scrollToText('How did they do?'),
-  ]),
-  createScene('record-post-match-overfull', 'overfull', [openPlayedFixture, pressControl('Edit ratings')]),
-  createScene('record-post-match-save-error', 'season', [
-    openPlayedFixture,
-    pressControl('Edit ratings'),
+    'Edit ratings',
     fillDisk,
-    pressControl('Save'),
+    'Save',
     waitForText(/storage is full/),
   ]),
-  createScene('record-result', 'season', NAMED_SCORER),
-  createScene('record-result-minutes', 'season', [...RESULT_FORM, scrollToText('Who was in goal?')]),
-  createScene('record-result-attendance', 'season', [...RESULT_FORM, pressControl(/^Who was there/)]),
-  createScene('record-result-attendance-overfull', 'overfull', [...RESULT_FORM, pressControl(/^Who was there/)]),
-  createScene('record-result-invalid', 'season', [
+  buildScene('record-result', SEASON, NAMED_SCORER),
+  buildScene('record-result-minutes', SEASON, [...RESULT_FORM, scrollToText('Who was in goal?')]),
+  buildScene('record-result-attendance', SEASON, [...RESULT_FORM, /^Who was there/]),
+  buildScene('record-result-attendance-overfull', OVERFULL, [...RESULT_FORM, /^Who was there/]),
+  buildScene('record-result-invalid', SEASON, [
     ...RESULT_FORM,
     fillField(/^Minutes played/, '70'),
     scrollToText('Minutes'),
   ]),
-  createScene('record-result-save-error', 'season', [
+  buildScene('record-result-save-error', SEASON, [
     ...RESULT_FORM,
     fillDisk,
-    pressControl('Save result'),
+    'Save result',
     waitForText(/storage is full/),
   ]),
-  createScene('record-result-overfull', 'overfull', NAMED_SCORER),
-  createScene('record-result-minutes-overfull', 'overfull', [...RESULT_FORM, scrollToText('Minutes')]),
+  buildScene('record-result-overfull', OVERFULL, NAMED_SCORER),
+  buildScene('record-result-minutes-overfull', OVERFULL, [...RESULT_FORM, scrollToText('Minutes')]),
 ];

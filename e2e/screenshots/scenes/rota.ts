@@ -1,104 +1,71 @@
-import type { Page } from '@playwright/test';
-import { setFailure } from '../../support/preview';
-import { generateRota, getButton, getStartingCell, openRotaSettings } from '../../support/rota';
-import type { Scene } from '../scene';
+import { GENERATE_ROTA, openRotaSettings, PLAYED_MATCH, pressStartingCell } from '../../support/flows';
+import { OVERFULL, SEASON } from '../../support/preview';
+import {
+  chooseOption,
+  failReads,
+  fillDisk,
+  fillField,
+  scrollToText,
+  waitForButton,
+  waitForText,
+} from '../../support/steps';
+import { buildScene, type Scene } from '../scene';
 
-type Step = (page: Page) => Promise<unknown>;
-
-function press(name: string | RegExp): Step {
-  return (page) => getButton(page, name).first().click();
-}
-
-function choose(name: string): Step {
-  return (page) => page.getByRole('radio', { name, exact: true }).click();
-}
-
-function tapCell(content: string): Step {
-  return (page) => getStartingCell(page, content).click();
-}
-
-function scrollTo(text: string | RegExp): Step {
-  return (page) => page.getByText(text).last().scrollIntoViewIfNeeded();
-}
-
-function waitForText(text: string): Step {
-  return (page) => page.getByText(text).waitFor();
-}
-
-function openSettingsWithout(...absentNames: string[]): Step {
-  return (page) => openRotaSettings(page, absentNames);
-}
-
-function createScene(name: string, demo: 'season' | 'overfull', steps: Step[]): Scene {
-  return {
-    name: `rota-${name}`,
-    query: `demo=${demo}`,
-    async steps(page) {
-      for (const step of steps) await step(page);
-    },
-  };
-}
-
-const SETTINGS = openSettingsWithout();
-const PREVIEW = [SETTINGS, generateRota];
-const SWAP = [...PREVIEW, tapCell('Goalkeeper'), tapCell('bench')];
-const VIEW_ROTA = press('View rota');
+const SETTINGS = openRotaSettings();
+const PREVIEW = [...SETTINGS, ...GENERATE_ROTA];
+const SWAP = [...PREVIEW, pressStartingCell('Goalkeeper'), pressStartingCell('bench')];
+const VIEW_ROTA = 'View rota';
 const OVERFULL_PREVIEW = [VIEW_ROTA, waitForText('Constraints limit fairness')];
-const UNTICK_ALL = [VIEW_ROTA, press(/^Change who’s playing/), press('Untick all'), press('Back')];
-const TYPE_MINUTES: Step = (page) => page.getByLabel('Change minutes').fill('30, 10, 10');
+const UNTICK_ALL = [VIEW_ROTA, /^Change who’s playing/, 'Untick all', 'Back'];
 
 export const scenes: Scene[] = [
-  createScene('settings', 'season', [SETTINGS]),
-  createScene('settings-more', 'season', [SETTINGS, press('More options'), scrollTo(/^Just as fair/)]),
-  createScene('settings-own-minutes', 'season', [
-    SETTINGS,
-    choose('My own minutes'),
-    TYPE_MINUTES,
-    press('Add minutes'),
+  buildScene('rota-settings', SEASON, SETTINGS),
+  buildScene('rota-settings-more', SEASON, [...SETTINGS, 'More options', scrollToText(/^Just as fair/)]),
+  buildScene('rota-settings-own-minutes', SEASON, [
+    ...SETTINGS,
+    chooseOption('My own minutes'),
+    fillField(/^Change minutes/, '30, 10, 10'),
+    'Add minutes',
   ]),
-  createScene('settings-no-keeper', 'season', [
-    openSettingsWithout('Amara', 'Kai'),
-    choose('One keeper'),
-    press('Generate'),
+  buildScene('rota-settings-no-keeper', SEASON, [
+    ...openRotaSettings(['Amara', 'Kai']),
+    chooseOption('One keeper'),
+    'Generate',
   ]),
-  createScene('settings-no-bench', 'season', [openSettingsWithout('Ben', 'Dev', 'Finn')]),
-  createScene('settings-short', 'season', [openSettingsWithout('Ben', 'Dev', 'Finn', 'Jude')]),
-  createScene('settings-nobody', 'overfull', [...UNTICK_ALL, press('Plan it again'), waitForText('Nobody is playing')]),
-  createScene('settings-disk-full', 'season', [SETTINGS, (page) => setFailure(page, 'write'), press('Generate')]),
-  createScene('settings-overfull', 'overfull', [
+  buildScene('rota-settings-no-bench', SEASON, openRotaSettings(['Ben', 'Dev', 'Finn'])),
+  buildScene('rota-settings-short', SEASON, openRotaSettings(['Ben', 'Dev', 'Finn', 'Jude'])),
+  buildScene('rota-settings-nobody', OVERFULL, [...UNTICK_ALL, 'Plan it again', waitForText('Nobody is playing')]),
+  buildScene('rota-settings-disk-full', SEASON, [...SETTINGS, fillDisk, 'Generate']),
+  buildScene('rota-settings-overfull', OVERFULL, [
     VIEW_ROTA,
-    press('Rota settings'),
-    choose('Two share'),
-    press('Someone else…'),
+    'Rota settings',
+    chooseOption('Two share'),
+    'Someone else…',
   ]),
-  createScene('preview', 'season', [openSettingsWithout('Kai'), generateRota]),
-  createScene('preview-catch-up', 'season', [...PREVIEW, waitForText('Constraints limit fairness')]),
-  createScene('preview-limited', 'season', [
+  buildScene('rota-preview', SEASON, [...openRotaSettings(['Kai']), ...GENERATE_ROTA]),
+  buildScene('rota-preview-catch-up', SEASON, [...PREVIEW, waitForText('Constraints limit fairness')]),
+  buildScene('rota-preview-limited', SEASON, [
     // Leo starts unticked, so his tap adds him. Isaac is then the only forward.
-    (page) => openRotaSettings(page, ['Finn', 'Jude', 'Kai', 'Leo']),
-    choose('One keeper'),
-    choose('Keep'),
-    generateRota,
+    ...openRotaSettings(['Finn', 'Jude', 'Kai', 'Leo']),
+    chooseOption('One keeper'),
+    chooseOption('Keep'),
+    ...GENERATE_ROTA,
     waitForText('Constraints limit fairness'),
   ]),
-  createScene('preview-out-of-date', 'overfull', [...UNTICK_ALL, waitForText('This rota is out of date')]),
-  createScene('preview-short', 'season', [openSettingsWithout('Ben', 'Dev', 'Finn', 'Jude'), generateRota]),
-  createScene('preview-selected', 'season', [...PREVIEW, tapCell('Defence')]),
-  createScene('preview-swapped', 'season', [...SWAP, scrollTo('A swap breaks a rule')]),
-  createScene('preview-replace-swaps', 'season', [...SWAP, press('Try another')]),
-  createScene('preview-minutes', 'season', [...PREVIEW, scrollTo('Change who’s playing')]),
-  createScene('preview-pitch', 'season', [...PREVIEW, choose('Pitch'), choose('5′')]),
-  createScene('preview-changes', 'season', [...PREVIEW, choose('Changes')]),
-  createScene('preview-played', 'season', [press(/Castle Park/), press(/^Rota/)]),
-  createScene('preview-share', 'season', [...PREVIEW, press('Share the plan')]),
-  createScene('preview-load-error', 'overfull', [
-    (page) => getButton(page, 'View rota').waitFor(),
-    (page) => setFailure(page, 'read'),
-    VIEW_ROTA,
-  ]),
-  createScene('preview-overfull', 'overfull', OVERFULL_PREVIEW),
-  createScene('preview-overfull-notes', 'overfull', [...OVERFULL_PREVIEW, press(/more notes?$/)]),
-  createScene('preview-overfull-scrolled', 'overfull', [VIEW_ROTA, scrollTo(/^To swap two/)]),
-  createScene('preview-overfull-pitch', 'overfull', [VIEW_ROTA, choose('Pitch'), scrollTo(/^Bench, /)]),
-  createScene('preview-overfull-changes', 'overfull', [VIEW_ROTA, choose('Changes')]),
+  buildScene('rota-preview-out-of-date', OVERFULL, [...UNTICK_ALL, waitForText('This rota is out of date')]),
+  buildScene('rota-preview-short', SEASON, [...openRotaSettings(['Ben', 'Dev', 'Finn', 'Jude']), ...GENERATE_ROTA]),
+  buildScene('rota-preview-selected', SEASON, [...PREVIEW, pressStartingCell('Defence')]),
+  buildScene('rota-preview-swapped', SEASON, [...SWAP, scrollToText(/A swap breaks a rule/)]),
+  buildScene('rota-preview-replace-swaps', SEASON, [...SWAP, 'Try another']),
+  buildScene('rota-preview-minutes', SEASON, [...PREVIEW, scrollToText(/^Change who’s playing/)]),
+  buildScene('rota-preview-pitch', SEASON, [...PREVIEW, chooseOption('Pitch'), chooseOption('5′')]),
+  buildScene('rota-preview-changes', SEASON, [...PREVIEW, chooseOption('Changes')]),
+  buildScene('rota-preview-played', SEASON, [PLAYED_MATCH, /^Rota/]),
+  buildScene('rota-preview-share', SEASON, [...PREVIEW, 'Share the plan']),
+  buildScene('rota-preview-load-error', OVERFULL, [waitForButton(VIEW_ROTA), failReads, VIEW_ROTA]),
+  buildScene('rota-preview-overfull', OVERFULL, OVERFULL_PREVIEW),
+  buildScene('rota-preview-overfull-notes', OVERFULL, [...OVERFULL_PREVIEW, /more notes?$/]),
+  buildScene('rota-preview-overfull-scrolled', OVERFULL, [VIEW_ROTA, scrollToText(/^To swap two/)]),
+  buildScene('rota-preview-overfull-pitch', OVERFULL, [VIEW_ROTA, chooseOption('Pitch'), scrollToText(/^Bench, /)]),
+  buildScene('rota-preview-overfull-changes', OVERFULL, [VIEW_ROTA, chooseOption('Changes')]),
 ];
