@@ -9,7 +9,7 @@ import { teamStore } from '@/store/teamStore';
 import { useActiveTeam, useTeamSeasons } from '@/store/useActiveTeam';
 import { DEFAULT_TEAM_COLOUR, spacing } from '@/theme';
 import type { Team } from '@/types/team';
-import { getFormatLabel } from '@/utils/labels';
+import { getFormatLabel, joinFacts } from '@/utils/labels';
 import { useAction } from './hooks/useAction';
 import { TeamCrest } from './TeamCrest';
 import { Button, Icon, IconButton, ListCard, RadioRow, Sheet, Text, Touchable } from './ui';
@@ -73,7 +73,7 @@ function ActiveTeamButton({ team }: { team: Team }): ReactElement {
             {team.name}
           </Text>
           <Text variant="caption" colour="textSecondary" numberOfLines={1} isCompact>
-            {[getFormatLabel(team.defaultFormat), currentSeason?.name].filter(Boolean).join(' · ')}
+            {joinFacts([getFormatLabel(team.defaultFormat), currentSeason?.name])}
           </Text>
         </View>
         <Icon icon={ChevronDown} size={18} colour="textSecondary" />

@@ -1,16 +1,10 @@
 import { z } from 'zod';
 import { idSchema, minuteSchema, noteSchema } from './fields';
+import { LOGGED_EVENT_TYPES } from './liveAction';
 import { positionSchema } from './player';
 
 export const MATCH_EVENT_TYPES = [
-  'goal',
-  'assist',
-  'penaltyScored',
-  'penaltyMissed',
-  'save',
-  'yellow',
-  'red',
-  'goalAgainst',
+  ...LOGGED_EVENT_TYPES,
   'sub',
   'positionChange',
   'injury',

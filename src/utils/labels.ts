@@ -1,4 +1,4 @@
-import type { Competition } from '@/types/fixture';
+import type { Competition, Fixture } from '@/types/fixture';
 import type { Position } from '@/types/player';
 
 export const COMPETITION_LABELS: Record<Competition, string> = {
@@ -27,4 +27,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** Returns "Amara", "Amara and Kai" or "Amara, Ben and Kai". */
 export function formatList(items: readonly string[]): string {
   return items.length <= 1 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** Returns "League · Mill Lane", leaving out each fact that is missing. */
+export function joinFacts(facts: readonly (string | null | undefined | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** Returns "2–1", with our goals first. */
+export function formatScore({ ourScore, theirScore }: Pick<Fixture, 'ourScore' | 'theirScore'>): string {
+  return `${ourScore}–${theirScore}`;
 }

@@ -3,7 +3,7 @@ import type { MatchRecord } from '@/engine/match/record/MatchRecord';
 import { listCleanSheetKeeperIds, listScorers } from '@/engine/match/record/recordText';
 import type { GetPlayerName } from '@/engine/rota/types';
 import { formatStoredDate } from '@/utils/dates';
-import { COMPETITION_LABELS, formatList } from '@/utils/labels';
+import { COMPETITION_LABELS, formatList, formatScore, joinFacts } from '@/utils/labels';
 
 interface MatchSummaryOptions {
   teamName: string;
@@ -25,7 +25,7 @@ function listResultLines(record: MatchRecord, getName: GetPlayerName): string[] 
 export function formatMatchSummary(record: MatchRecord, options: MatchSummaryOptions): string {
   const { teamName, getName, isScoreIncluded } = options;
   const { fixture, playerMatches } = record;
-  const separator = isScoreIncluded ? `${fixture.ourScore}–${fixture.theirScore}` : 'v';
+  const separator = isScoreIncluded ? formatScore(fixture) : 'v';
   const details = [
     formatStoredDate(fixture.kickOff, 'ddd D MMM YYYY'),
     COMPETITION_LABELS[fixture.competition],
@@ -38,7 +38,7 @@ export function formatMatchSummary(record: MatchRecord, options: MatchSummaryOpt
     .filter((row) => row.minutesPlayed > 0)
     .map((row) => `${getName(row.playerId)}: ${row.minutesPlayed} min`);
   const paragraphs = [
-    [`${teamName} ${separator} ${fixture.opponent}`, compact(details).join(' · ')],
+    [`${teamName} ${separator} ${fixture.opponent}`, joinFacts(details)],
     [...(isScoreIncluded ? listResultLines(record, getName) : []), ...awardLines],
     minuteLines.length > 0 ? ['Minutes played', ...minuteLines] : [],
   ];

@@ -1,4 +1,5 @@
 import { compact, uniq } from 'es-toolkit';
+import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { findKeeperId } from '@/engine/rota/changes';
 import type { RotaSummary } from '@/engine/rota/summary';
 import type { GetPlayerName } from '@/engine/rota/types';
@@ -7,6 +8,7 @@ import type { Fixture } from '@/types/fixture';
 import type { Player } from '@/types/player';
 import type { PlannedSegment } from '@/types/rota';
 import { formatStoredDate } from '@/utils/dates';
+import { joinFacts } from '@/utils/labels';
 
 export type NamedPlayer = Pick<Player, 'id' | 'name' | 'number'>;
 
@@ -30,11 +32,11 @@ export function formatChangeMinute(
   { halves, halfLength }: Pick<Fixture, 'halves' | 'halfLength'>,
   minute: number,
 ): string {
-  return halves % 2 === 0 && minute * 2 === halves * halfLength ? 'HT' : `${minute}′`;
+  return halves % 2 === 0 && minute * 2 === getMatchMinutes({ halves, halfLength }) ? 'HT' : `${minute}′`;
 }
 
 export function describeKickOff({ kickOff, venue }: Fixture): string {
-  return compact([formatStoredDate(kickOff, 'ddd D MMM, HH:mm'), venue]).join(' · ');
+  return joinFacts([formatStoredDate(kickOff, 'ddd D MMM, HH:mm'), venue]);
 }
 
 /** Returns "Everyone plays 35 min". A whole-game keeper is left out, because their minutes are not shared. */

@@ -2,7 +2,7 @@ import { escape } from 'es-toolkit';
 import type { MatchResult } from '@/types/stats';
 import type { Season, Team } from '@/types/team';
 import { formatStoredDate } from '@/utils/dates';
-import { COMPETITION_LABELS } from '@/utils/labels';
+import { COMPETITION_LABELS, formatScore } from '@/utils/labels';
 import { countOnTrack, type Ledger, type LedgerEntry } from '../fairness/ledger';
 import { describeLedgerRules, formatDeficit, formatShare } from '../fairness/ledgerLabels';
 import { renderHtmlDocument } from './renderHtmlDocument';
@@ -77,7 +77,7 @@ function renderResults(results: readonly MatchResult[]): string {
 <td>${formatStoredDate(result.kickOff, 'D MMM YYYY')}</td>
 <td class="name">${escape(result.opponent)}</td>
 <td>${COMPETITION_LABELS[result.competition]}</td>
-<td class="figure"><b>${result.ourScore}–${result.theirScore}</b></td>
+<td class="figure"><b>${formatScore(result)}</b></td>
 </tr>`,
   );
   return `<h2 class="results">Results</h2>

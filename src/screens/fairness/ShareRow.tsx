@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, ProgressBar, Text, Touchable } from '@/components/ui';
 import { formatShare } from '@/engine/fairness/ledgerLabels';
 import { spacing } from '@/theme';
+import { joinFacts } from '@/utils/labels';
 
 interface ShareRowProps {
   leading: ReactNode;
@@ -38,7 +39,7 @@ export function ShareRow(props: ShareRowProps): ReactElement {
         </View>
         <ProgressBar fraction={share} tone={isFlagged ? 'warning' : 'accent'} markerFraction={medianShare} />
         <Text variant="small" colour="textSecondary">
-          {details.join(' · ')}
+          {joinFacts(details)}
         </Text>
       </View>
       <Text variant="figure" colour={isFlagged ? 'warning' : 'text'} align="right" isCompact style={styles.share}>

@@ -21,6 +21,7 @@ import { useActiveTeam } from '@/store/useActiveTeam';
 import { spacing } from '@/theme';
 import type { Player } from '@/types/player';
 import type { Team } from '@/types/team';
+import { joinFacts } from '@/utils/labels';
 
 function ArchivedPlayerRow({ player }: { player: Player }): ReactElement {
   const navigation = useNavigation();
@@ -42,7 +43,7 @@ function ArchivedPlayerRow({ player }: { player: Player }): ReactElement {
       <View style={styles.profileLink}>
         <ListRow
           title={player.name}
-          subtitle={player.positions.join(' · ')}
+          subtitle={joinFacts(player.positions)}
           leading={<PlayerAvatar player={player} placeholder="initials" />}
           trailing={null}
           onPress={() => navigation.navigate('PlayerProfile', { playerId: player.id })}

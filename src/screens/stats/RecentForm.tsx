@@ -5,10 +5,11 @@ import { Text } from '@/components/ui';
 import { getOutcome } from '@/engine/fixtures/fixtureSummary';
 import { spacing } from '@/theme';
 import type { MatchResult } from '@/types/stats';
+import { formatScore } from '@/utils/labels';
 
 function ResultRow({ result }: { result: MatchResult }): ReactElement {
   const outcome = getOutcome(result);
-  const score = `${result.ourScore}–${result.theirScore}`;
+  const score = formatScore(result);
   return (
     <View accessible aria-label={`${result.opponent}: ${outcome} ${score}`} style={styles.row}>
       {outcome && <OutcomeBadge outcome={outcome} />}

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { MatchEvent } from '@/types/record';
 import { createEventDraft, findAssist, type EventDraft } from './eventDraft';
-import { isOurGoal } from './eventRules';
+import { isGoal, isOurGoal } from './eventRules';
 
 export interface EventContext {
   fixtureId: string;
@@ -86,7 +86,7 @@ export function removeGoal(events: readonly MatchEvent[], side: Side): MatchEven
 /** In the result form the score usually comes first, so a new goal describes one that is already counted, if any is blank. */
 export function saveResultEvent(events: readonly MatchEvent[], draft: EventDraft, context: EventContext): MatchEvent[] {
   const hasDetails = draft.playerId !== null || draft.minute !== null || draft.type === 'penaltyScored';
-  const isGoal = isOurGoal(draft) || draft.type === 'goalAgainst';
-  const blankGoal = isGoal && hasDetails ? findBlankGoal(events, isOurGoal(draft) ? 'goal' : 'goalAgainst') : undefined;
+  const blankGoal =
+    isGoal(draft) && hasDetails ? findBlankGoal(events, isOurGoal(draft) ? 'goal' : 'goalAgainst') : undefined;
   return saveEvent(events, { ...draft, id: draft.id ?? blankGoal?.id ?? null }, context);
 }

@@ -43,3 +43,7 @@ export function isPitchEntry({ type, position }: Pick<MatchEvent, 'type' | 'posi
 export function isOurGoal({ type }: Pick<MatchEvent, 'type'>): boolean {
   return type === 'goal' || type === 'penaltyScored';
 }
+
+export function isGoal(event: Pick<MatchEvent, 'type'>): boolean {
+  return isOurGoal(event) || event.type === 'goalAgainst';
+}

@@ -1,6 +1,7 @@
 import { compact, sumBy } from 'es-toolkit';
 import type { GetPlayerName } from '@/engine/rota/types';
 import type { PlayerMatch } from '@/types/record';
+import { joinFacts } from '@/utils/labels';
 import { saveEvent } from './editEvents';
 import { setEvents } from './editRecord';
 import type { EventDraft } from './eventDraft';
@@ -11,11 +12,11 @@ export function describeRole(
   { started, keeperMinutes, possibleMinutes }: PlayerMatch,
   creditedMinutes: number,
 ): string {
-  return compact([
+  return joinFacts([
     started && 'Started',
     keeperMinutes > 0 && `${keeperMinutes} min in goal`,
     possibleMinutes < creditedMinutes && `Available for ${possibleMinutes} min`,
-  ]).join(' · ');
+  ]);
 }
 
 export function describePlanDifference(minutesPlayed: number, plannedMinutes: number): string {

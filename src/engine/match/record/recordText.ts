@@ -3,7 +3,7 @@ import { getFormation, hasKeeperSlot } from '@/engine/formations';
 import type { GetPlayerName } from '@/engine/rota/types';
 import { getCleanSheetMinutes, isCleanSheet } from '@/engine/stats/cleanSheets';
 import type { MatchEvent, MatchEventType, PlayerMatch } from '@/types/record';
-import { formatCount, formatList, POSITION_LABELS } from '@/utils/labels';
+import { formatCount, formatList, formatScore, joinFacts, POSITION_LABELS } from '@/utils/labels';
 import { countEvents } from '../liveEvents';
 import { LOGGED_EVENT_LABELS } from '../matchText';
 import { deleteEvent } from './editEvents';
@@ -47,8 +47,8 @@ export function describeEvent(event: MatchEvent, events: readonly MatchEvent[], 
   ];
   const playerName = event.playerId && getName(event.playerId);
   const title = event.type === 'sub' ? describeSubstitution(event, getName) : playerName;
-  if (title) return { title, detail: compact([label, ...details]).join(' · ') };
-  return { title: label, detail: compact([isOurGoal(event) && 'No scorer named', ...details]).join(' · ') };
+  if (title) return { title, detail: joinFacts([label, ...details]) };
+  return { title: label, detail: joinFacts([isOurGoal(event) && 'No scorer named', ...details]) };
 }
 
 /** Returns "Isaac ×2" for each named scorer, in order of their first goal. One goal has no figure. */
@@ -87,7 +87,7 @@ export function describeContribution({ playerId, minutesPlayed }: PlayerMatch, e
     save: countEvents({ events }, 'save', playerId),
   };
   const figures = Object.entries(counts).map(([noun, count]) => count > 0 && formatCount(count, noun));
-  return compact([`${minutesPlayed} min`, ...figures]).join(' · ');
+  return joinFacts([`${minutesPlayed} min`, ...figures]);
 }
 
 /** Says what else changes when an event is deleted. */
@@ -96,7 +96,7 @@ export function describeDeletion(record: MatchRecord, eventId: string, getName: 
   const { ourScore, theirScore } = nextRecord.fixture;
   const isScoreChanged = ourScore !== record.fixture.ourScore || theirScore !== record.fixture.theirScore;
   const consequences = compact([
-    isScoreChanged && `The score becomes ${ourScore}–${theirScore}.`,
+    isScoreChanged && `The score becomes ${formatScore(nextRecord.fixture)}.`,
     findAssist(record.events, eventId) && 'Its assist goes with it.',
     ...listMinuteChanges(record, nextRecord, getName),
   ]);

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
@@ -20,6 +19,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore } from '@/store/core/hooks';
 import { recordStore } from '@/store/record/recordStore';
 import { formatStoredDate } from '@/utils/dates';
+import { joinFacts } from '@/utils/labels';
 import { TimelinePanel } from './events/TimelinePanel';
 import { MinutesPanel } from './minutes/MinutesPanel';
 import { NoResultState } from './NoResultState';
@@ -74,7 +74,7 @@ export function MatchRecordScreen({ navigation, route }: StackScreenProps<'Match
   return (
     <StackScreen
       title={TITLE}
-      subtitle={compact([formatStoredDate(fixture.kickOff, 'ddd D MMM YYYY'), fixture.venue]).join(' · ')}
+      subtitle={joinFacts([formatStoredDate(fixture.kickOff, 'ddd D MMM YYYY'), fixture.venue])}
       actions={<IconButton icon={Share} label="Share a summary" onPress={() => setIsSharing(true)} />}
       footer={isAwaitingReviews && <Button label="Rate players" icon={Star} onPress={openReviews} />}
     >
