@@ -14,8 +14,7 @@ import type { Player } from './player';
 export const COMPETITIONS = ['league', 'cup', 'friendly', 'tournament'] as const;
 export type Competition = (typeof COMPETITIONS)[number];
 
-export const FIXTURE_STATUSES = ['scheduled', 'planned', 'live', 'completed', 'manual'] as const;
-export type FixtureStatus = (typeof FIXTURE_STATUSES)[number];
+const FIXTURE_STATUSES = ['scheduled', 'planned', 'live', 'completed', 'manual'] as const;
 
 export const tournamentDaySchema = z.object({
   id: idSchema,

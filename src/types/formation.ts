@@ -10,4 +10,3 @@ export const formationSchema = z.object({
   slots: z.array(z.object({ position: positionSchema, x: z.number(), y: z.number() })),
 });
 export type Formation = z.infer<typeof formationSchema>;
-export type FormationSlot = Formation['slots'][number];

@@ -18,7 +18,7 @@ export type LoggedEventType = (typeof LOGGED_EVENT_TYPES)[number];
 const halfIndexSchema = z.int().min(0).lt(LIMITS.halfCount);
 const planVersionSchema = z.int().min(1);
 
-export const liveActionSchema = z.discriminatedUnion('type', [
+const liveActionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('kickOff'),
     planVersion: planVersionSchema,

@@ -36,7 +36,7 @@ export const rotaSchema = z.object({
 });
 export type Rota = z.infer<typeof rotaSchema>;
 
-export const assignmentSchema = z.object({
+const assignmentSchema = z.object({
   playerId: idSchema,
   /** Index into the formation's slots. */
   slotIndex: z.int().min(0),

@@ -12,7 +12,7 @@ export function Card({ variant = 'plain', style, ...props }: CardProps): ReactEl
   return <View {...props} style={[styles.surface, styles.padded, styles[variant], style]} />;
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

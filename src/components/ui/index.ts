@@ -1,9 +1,8 @@
 export { Badge } from './Badge';
 export { Button } from './Button';
-export { Card, Divider, ListCard, ListCardItem } from './Card';
+export { Card, ListCard, ListCardItem } from './Card';
 export { Chip, ChipGroup, type Option } from './Chip';
 export { ConfirmationProvider, DISCARD_REQUEST, useRequestConfirmation } from './ConfirmationProvider';
-export { Dialog } from './Dialog';
 export { Field, useInputStyles } from './Field';
 export { FigureTile, FigureTileRow } from './FigureTile';
 export { FormTextField } from './FormTextField';

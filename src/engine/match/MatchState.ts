@@ -20,7 +20,7 @@ export interface PlannedChange {
 }
 
 /** A planned change that took effect by itself. */
-export interface AutomaticChange extends PlannedChange {
+interface AutomaticChange extends PlannedChange {
   previousLineup: Lineup;
   /** The `sequence` of each event that it recorded. */
   eventSequences: readonly number[];

@@ -37,7 +37,7 @@ export function getPeriodName(state: MatchPeriod): string {
 }
 
 /** Returns the name of the break that follows `finishedHalfCount` halves. */
-export function getBreakName({ setup }: MatchState, finishedHalfCount: number): string {
+function getBreakName({ setup }: MatchState, finishedHalfCount: number): string {
   return finishedHalfCount * 2 === setup.halves ? 'Half-time' : 'Break';
 }
 

@@ -12,7 +12,7 @@ export interface Substitution {
 }
 
 /** A player who stays on the pitch in another slot, in or out of goal included. */
-export interface SlotMove {
+interface SlotMove {
   readonly playerId: string;
   readonly fromSlotIndex: number;
   readonly toSlotIndex: number;

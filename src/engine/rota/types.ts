@@ -42,17 +42,17 @@ export interface RotaPlayer {
 }
 
 /** A formation slot that must stay empty: until the end after a red card, or for the length of a sin bin. */
-export interface ClosedSlot extends MinuteRange {
+interface ClosedSlot extends MinuteRange {
   readonly slotIndex: number;
 }
 
 /** A power play's additional outfield slot. `slotIndex` is at least the formation's slot count. */
-export interface ExtraSlot extends MinuteRange {
+interface ExtraSlot extends MinuteRange {
   readonly slotIndex: number;
   readonly position: Position;
 }
 
-export interface Replan {
+interface Replan {
   readonly fromMinute: number;
   /** What was really played before `fromMinute`. The result begins with these segments, untouched. */
   readonly elapsedSegments: readonly PlannedSegment[];

@@ -15,7 +15,7 @@ import type { Rota, RotaSegment } from '@/types/rota';
 import { loadRotaInput } from './loadRotaInput';
 
 /** `locked` is the plan as it stood at kick-off, for a match that is live or played. */
-export type RotaPlanStatus = 'unplanned' | 'outOfDate' | 'ready' | 'locked';
+type RotaPlanStatus = 'unplanned' | 'outOfDate' | 'ready' | 'locked';
 
 /** What the rota screens show of one fixture. */
 export interface RotaPlan {

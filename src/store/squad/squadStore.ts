@@ -8,7 +8,7 @@ import { createId } from '../core/createId';
 import type { StoreDefinition } from '../core/StoreContext';
 import { deletePhotos } from '../deletePhotos';
 
-export type PlayerRemoval = 'delete' | 'archive';
+type PlayerRemoval = 'delete' | 'archive';
 
 export interface SquadState {
   /** Archived players are included. */

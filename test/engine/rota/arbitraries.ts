@@ -63,7 +63,7 @@ export const lateArrivalArbitrary: fc.Arbitrary<RotaInput> = fc
     })),
   }));
 
-export const INCIDENTS = ['none', 'injury', 'redCard', 'sinBin', 'powerPlay'] as const;
+const INCIDENTS = ['none', 'injury', 'redCard', 'sinBin', 'powerPlay'] as const;
 export type Incident = (typeof INCIDENTS)[number];
 
 export const incidentArbitrary = fc.record({

@@ -9,7 +9,7 @@ import type { Assignment, PlannedSegment } from '@/types/rota';
 
 export const THREE_A_SIDE: Position[] = ['GK', 'DEF', 'FWD'];
 export const FIVE_A_SIDE: Position[] = ['GK', 'DEF', 'MID', 'MID', 'FWD'];
-export const SEVEN_A_SIDE: Position[] = ['GK', 'DEF', 'DEF', 'MID', 'MID', 'MID', 'FWD'];
+const SEVEN_A_SIDE: Position[] = ['GK', 'DEF', 'DEF', 'MID', 'MID', 'MID', 'FWD'];
 
 /** Returns "p1", "p2" and so on, of ability 3 and with no listed position unless `overrides` has an entry for the id. */
 export function buildPlayers(count: number, overrides: Record<string, Partial<RotaPlayer>> = {}): RotaPlayer[] {
