@@ -3,6 +3,7 @@ export { Button } from './Button';
 export { Card, ListCard, ListCardItem } from './Card';
 export { Chip, ChipGroup, type Option } from './Chip';
 export { ConfirmationProvider, DISCARD_REQUEST, useRequestConfirmation } from './ConfirmationProvider';
+export { ErrorNotice } from './ErrorNotice';
 export { Field, useInputStyles } from './Field';
 export { FigureTile, FigureTileRow } from './FigureTile';
 export { FormTextField } from './FormTextField';

@@ -9,7 +9,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, FormTextField, Notice, showToast, Text, useRequestConfirmation } from '@/components/ui';
+import { Button, ErrorNotice, FormTextField, Notice, showToast, Text, useRequestConfirmation } from '@/components/ui';
 import { draftNextSeason, getDeletionRefusal } from '@/engine/seasons/seasons';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore, useServices } from '@/store/core/hooks';
@@ -106,7 +106,7 @@ function SeasonForm({ team, seasonId }: { team: Team; seasonId: string | undefin
 
   const footer = (
     <>
-      {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
+      <ErrorNotice message={errors.root?.message} />
       <Button label="Save" isBusy={submit.isRunning} onPress={submit.run} />
     </>
   );

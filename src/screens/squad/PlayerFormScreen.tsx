@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, Notice, PendingState, showToast } from '@/components/ui';
+import { Button, ErrorNotice, PendingState, showToast } from '@/components/ui';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore } from '@/store/core/hooks';
 import { useLoadOnFocus } from '@/store/core/useLoadOnFocus';
@@ -60,7 +60,7 @@ function PlayerEditor({ navigation, player, onSave }: PlayerEditorProps): ReactE
 
   const footer = (
     <>
-      {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
+      <ErrorNotice message={errors.root?.message} />
       <Button label="Save" isBusy={submit.isRunning} isDisabled={submitAndAddAnother.isRunning} onPress={submit.run} />
     </>
   );

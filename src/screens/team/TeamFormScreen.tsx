@@ -7,7 +7,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, Illustration, Notice, showToast, Text, useRequestConfirmation } from '@/components/ui';
+import { Button, ErrorNotice, Illustration, showToast, Text, useRequestConfirmation } from '@/components/ui';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore } from '@/store/core/hooks';
 import { teamStore } from '@/store/teamStore';
@@ -94,7 +94,7 @@ export function TeamFormScreen({ navigation, route }: StackScreenProps<'TeamForm
   );
   const footer = (
     <>
-      {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
+      <ErrorNotice message={errors.root?.message} />
       <Button label={team ? 'Save' : 'Create team'} isBusy={submit.isRunning} onPress={submit.run} />
     </>
   );

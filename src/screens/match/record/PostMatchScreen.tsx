@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, Notice, PendingState, Section } from '@/components/ui';
+import { Button, ErrorNotice, PendingState, Section } from '@/components/ui';
 import { hasRecord } from '@/engine/fixtures/fixtureFacts';
 import type { PlayerReview } from '@/engine/match/record/editRecord';
 import { hasReview } from '@/engine/match/record/MatchRecord';
@@ -41,7 +41,7 @@ function ReviewForm({ view, onFinish }: { view: RecordView; onFinish(): void }):
 
   const footer = (
     <>
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      <ErrorNotice message={errors.root?.message} />
       <View style={styles.actions}>
         <Button
           label={playerMatches.some(hasReview) ? 'Cancel' : 'Skip for now'}

@@ -6,7 +6,7 @@ import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { usePlanDay } from '@/components/hooks/usePlanDay';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, Notice, Section, Text } from '@/components/ui';
+import { Button, ErrorNotice, Section, Text } from '@/components/ui';
 import { getFormation, hasKeeperSlot } from '@/engine/formations';
 import { getSquadStatus } from '@/engine/rota/settings';
 import type { RotaOptions } from '@/engine/rota/types';
@@ -70,7 +70,7 @@ export function RotaSettingsForm({ plan, isWholeDay, navigation }: RotaSettingsF
   const actionLabel = isWholeDay ? 'Plan the day' : 'Generate';
   const footer = (
     <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button
         label={submit.isRunning ? 'Sharing out the minutes…' : actionLabel}
         isBusy={submit.isRunning}

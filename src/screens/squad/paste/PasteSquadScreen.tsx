@@ -5,7 +5,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, FormTextField, Notice, showToast, useRequestConfirmation } from '@/components/ui';
+import { Button, ErrorNotice, FormTextField, showToast, useRequestConfirmation } from '@/components/ui';
 import { readSquadText, type SquadTextResult } from '@/engine/squad/parseSquadText';
 import { assertSquadSize } from '@/engine/squad/squadRules';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -56,7 +56,7 @@ export function PasteSquadScreen({ route }: StackScreenProps<'PasteSquad'>): Rea
 
   const footer = (
     <>
-      {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
+      <ErrorNotice message={errors.root?.message} />
       <Button label="Check names" onPress={submit.run} />
     </>
   );

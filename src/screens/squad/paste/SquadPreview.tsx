@@ -5,7 +5,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, IconButton, ListCard, ListRow, Notice, Section } from '@/components/ui';
+import { Button, ErrorNotice, IconButton, ListCard, ListRow, Notice, Section } from '@/components/ui';
 import { parsePlayerText } from '@/engine/squad/parsePlayerText';
 import type { SquadTextResult } from '@/engine/squad/parseSquadText';
 import type { Player, PlayerDetails } from '@/types/player';
@@ -53,7 +53,7 @@ export function SquadPreview({ result, teammates, onSave, onEditText }: SquadPre
   const footerMessage = errors.root?.message ?? (errors.rows && 'Fix the rows marked in red first.');
   const footer = (
     <>
-      {footerMessage && <Notice tone="danger" message={footerMessage} />}
+      <ErrorNotice message={footerMessage} />
       {fields.length === 0 ? (
         <Button label="Back to the text" onPress={() => onEditText(isDirty)} />
       ) : (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAction } from '@/components/hooks/useAction';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
-import { Button, Notice, Sheet, useRequestConfirmation } from '@/components/ui';
+import { Button, ErrorNotice, Notice, Sheet, useRequestConfirmation } from '@/components/ui';
 import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { createEventSchema, toEventInput, type EventDraft, type EventInput } from '@/engine/match/record/eventDraft';
 import type { MatchRecord } from '@/engine/match/record/MatchRecord';
@@ -72,7 +72,7 @@ export function EventSheet(props: EventSheetProps): ReactElement {
       <EventTypePicker types={types} value={input.type} isNewEvent={eventId === null} onChange={changeType} />
       <EventFields control={form.control} draft={draft} record={record} getName={getName} />
       {effect ? <Notice tone="accent" message={effect} /> : null}
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
       <Button label="Save event" isBusy={submit.isRunning} onPress={submit.run} />
       {eventId !== null && (
         <Button

@@ -9,10 +9,10 @@ import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import {
   Button,
   ChipGroup,
+  ErrorNotice,
   Field,
   FormTextField,
   ListCard,
-  Notice,
   Sheet,
   SwitchRow,
   Text,
@@ -150,7 +150,7 @@ export function PlayerMinutesSheet({ record, player, onClose }: PlayerMinutesShe
           Available runs from arriving until an injury, a sending-off or full time.
         </Text>
       )}
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      <ErrorNotice message={errors.root?.message} />
       <Button label={isInRecord ? 'Save minutes' : 'Add to match'} isBusy={submit.isRunning} onPress={submit.run} />
       {isInRecord && (
         <Button label="Wasn’t there" icon={UserMinus} variant="danger" size="small" onPress={removePlayer.run} />

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useFormSubmit } from '@/components/hooks/useFormSubmit';
 import { StackScreen } from '@/components/StackScreen';
-import { Button, Notice, Section, Text } from '@/components/ui';
+import { Button, ErrorNotice, Notice, Section, Text } from '@/components/ui';
 import { getFormation, hasKeeperSlot } from '@/engine/formations';
 import {
   createResultInput,
@@ -65,7 +65,7 @@ export function ResultForm({ view, onSaved }: { view: RecordView; onSaved(): voi
     invalidNames.length > 0 ? `Check the minutes for ${formatList(invalidNames)}.` : errors.root?.message;
   const footer = (
     <>
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
       <Button label="Save result" isBusy={submit.isRunning} onPress={submit.run} />
     </>
   );
