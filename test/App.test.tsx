@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPlayer, seedDatabase } from './builders';
 import { createFakeServices } from './fakes';
 import { renderApp } from './renderApp';
+import { openTab, pressButton } from './screenSteps';
 
 test('Retry opens the same data after the database failed to open', async () => {
   const services = createFakeServices();
@@ -22,9 +23,9 @@ test('the app reopens on the same data after a screen throws', async () => {
   jest.spyOn(services.photos, 'getPhotoUri').mockImplementation(() => {
     throw new Error('The document directory is unavailable');
   });
-  await user.press(await screen.findByRole('tab', { name: 'Squad' }));
+  await openTab(user, 'Squad');
 
-  await user.press(await screen.findByRole('button', { name: 'Reopen Evenside' }));
+  await pressButton(user, 'Reopen Evenside');
 
   expect(await screen.findByText('Riverside U10')).toBeVisible();
   logError.mockRestore();

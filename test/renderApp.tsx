@@ -1,5 +1,5 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
-import { AppState, View, type AppStateStatus } from 'react-native';
+import { Animated, AppState, View, type AppStateStatus } from 'react-native';
 import { App } from '@/App';
 import { seedDatabase, type SeedData } from './builders';
 import { createFakeServices, type FakeServices } from './fakes';
@@ -19,6 +19,15 @@ beforeEach(() => {
     if (type === 'change') appStateListeners.add(listener);
     return { remove: () => void appStateListeners.delete(listener) };
   });
+});
+
+// A toast's spring would go on updating React from timers, outside act(), after the step that showed it.
+beforeEach(() => {
+  jest
+    .spyOn(Animated, 'spring')
+    .mockImplementation((value, { toValue }) =>
+      Animated.timing(value, { toValue, duration: 0, useNativeDriver: false }),
+    );
 });
 
 /** Moves the app to the background or the foreground. */

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
+import { openTab, pressButton } from '../screenSteps';
 
 test('acceptance check 1: a fresh install opens the create-team form', async () => {
   await renderApp();
@@ -15,8 +16,8 @@ test.each([
 ])('acceptance check 1: the %s tab of a fresh install is empty', async (tabName, expectedMessage) => {
   const { user } = await renderApp();
 
-  await user.press(await screen.findByRole('button', { name: 'Back' }));
-  await user.press(await screen.findByRole('tab', { name: tabName }));
+  await pressButton(user, 'Back');
+  await openTab(user, tabName);
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlayer } from '../builders';
 import { renderApp } from '../renderApp';
+import { openTab, pressButton } from '../screenSteps';
 
 test.each(['7', ' 07 '])('acceptance check 2: a second player with number "%s" is not saved', async (numberText) => {
   const { user, services } = await renderApp({ players: [buildPlayer({ name: 'Finn', number: 7 })] });
-  await user.press(await screen.findByRole('tab', { name: 'Squad' }));
-  await user.press(await screen.findByRole('button', { name: 'Add player' }));
+  await openTab(user, 'Squad');
+  await pressButton(user, 'Add player');
 
   await user.paste(await screen.findByLabelText('Name'), 'Hana');
   await user.paste(screen.getByLabelText('Shirt number'), numberText);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildFixture, buildSquad } from '../builders';
 import { openFixtureAction } from '../screens/match/record/recordSteps';
+import { openTab } from '../screenSteps';
 
 test('acceptance check 9: a 3–0 entered without the clock updates the season stats and gives the keeper a clean sheet', async () => {
   const players = buildSquad(10, (index) => ({ positions: index === 0 ? ['GK'] : ['MID'] }));
@@ -19,7 +20,7 @@ test('acceptance check 9: a 3–0 entered without the clock updates the season s
   await screen.findByText('Isaac ×2, Jude');
   await app.pressControl('Back');
   await app.pressControl('Back');
-  await app.user.press(await screen.findByRole('tab', { name: 'Stats' }));
+  await openTab(app.user, 'Stats');
 
   expect(await screen.findByLabelText('Won: 1')).toBeVisible();
   expect(screen.getByRole('button', { name: /^Isaac, .*Goals 2/ })).toBeVisible();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlayedFixture, buildPlayer, buildPlayerMatch, buildTeam, type SeedData } from '../builders';
 import { renderApp } from '../renderApp';
+import { openTab } from '../screenSteps';
 
 const TWO_TEAMS: SeedData = {
   teams: [buildTeam(), buildTeam({ id: 'team-2', name: 'Riverside U8' })],
@@ -18,7 +19,7 @@ test.each([
   ['Stats', 'Amara', 'Noah'],
 ])('acceptance check 11: switching team changes the %s tab', async (tabName, firstTeamText, secondTeamText) => {
   const { user } = await renderApp(TWO_TEAMS);
-  await user.press(await screen.findByRole('tab', { name: tabName }));
+  await openTab(user, tabName);
   await screen.findByText(firstTeamText);
 
   await user.press(screen.getByRole('button', { name: 'Riverside U10, switch team' }));

@@ -10,6 +10,7 @@ import {
   type SeedData,
 } from '../builders';
 import { renderApp, type RenderedApp } from '../renderApp';
+import { openTab } from '../screenSteps';
 
 /** `size` is the number of players, of played matches, of upcoming matches and of tournament days. */
 function buildSeed(size: number): SeedData {
@@ -34,7 +35,7 @@ function buildSeed(size: number): SeedData {
 
 /** Returns once the queries have finished, because the test database resolves them as microtasks. */
 async function pressTab(user: RenderedApp['user'], name: string): Promise<void> {
-  await user.press(await screen.findByRole('tab', { name }));
+  await openTab(user, name);
   await act(() => new Promise(setImmediate));
 }
 

@@ -51,7 +51,9 @@ function buildTap(alert: ScheduledAlert): Notifications.NotificationResponse {
 
 async function scheduleAlert(alert: ScheduledAlert): Promise<Notifications.NotificationRequestInput> {
   await createAlertScheduler(clock).scheduleAlert(alert);
-  return library.scheduleNotificationAsync.mock.calls.at(-1)![0];
+  const [request] = library.scheduleNotificationAsync.mock.lastCall ?? [];
+  if (!request) throw new Error(`scheduleNotificationAsync was not called for alert ${alert.id}`);
+  return request;
 }
 
 beforeEach(() => {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { parseSquadText, readSquadText } from '@/engine/squad/parseSquadText';
 
 /** Formats each player as "name|number|positions", without trailing empty fields. */
-function summarise(text: string) {
+function summarisePlayers(text: string) {
   return parseSquadText(text).map(({ name, number, positions }) =>
     [name, number ?? '', positions.join('/')].join('|').replace(/\|+$/, ''),
   );
@@ -84,7 +84,7 @@ describe('a list from a message', () => {
       ['Amara', 'Ben|7', 'Dev'],
     ],
   ])('reads %s', (_, text, expected) => {
-    expect(summarise(text)).toEqual(expected);
+    expect(summarisePlayers(text)).toEqual(expected);
   });
 });
 
@@ -136,7 +136,7 @@ describe('a spreadsheet', () => {
     ],
     ['comma-separated rows without a header', 'Amara,1,GK\nBen Hart,2,DEF,Sam Hart', ['Amara|1|GK', 'Ben Hart|2|DEF']],
   ])('reads %s', (_, text, expected) => {
-    expect(summarise(text)).toEqual(expected);
+    expect(summarisePlayers(text)).toEqual(expected);
   });
 });
 

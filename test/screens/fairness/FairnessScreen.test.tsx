@@ -2,17 +2,18 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildSquad, type SeedData } from '../../builders';
 import { buildPlayedSeason } from '../../builders/playedSeason';
 import { renderApp, type RenderedApp } from '../../renderApp';
+import { openTab, pressButton } from '../../screenSteps';
 
 async function openFairness(seed: SeedData = buildPlayedSeason()): Promise<RenderedApp> {
   const app = await renderApp(seed);
-  await app.user.press(await screen.findByRole('tab', { name: 'Fairness' }));
+  await openTab(app.user, 'Fairness');
   return app;
 }
 
 async function shareReport({ user, services }: RenderedApp, { includesResults = false } = {}): Promise<string> {
-  await user.press(await screen.findByRole('button', { name: 'Share the fairness report' }));
+  await pressButton(user, 'Share the fairness report');
   if (includesResults) await user.press(await screen.findByRole('switch', { name: /Add match scores/ }));
-  await user.press(await screen.findByRole('button', { name: 'Share PDF' }));
+  await pressButton(user, 'Share PDF');
   await waitFor(() => expect(services.files.sharedPdfs).toHaveLength(1));
   return services.files.sharedPdfs[0].html;
 }
@@ -40,7 +41,7 @@ test('takes an archived player out of the median and the flags', async () => {
 test('shows a finished season in the past tense', async () => {
   const { user } = await openFairness();
 
-  await user.press(await screen.findByRole('button', { name: /change season/ }));
+  await pressButton(user, /change season/);
   await user.press(await screen.findByRole('radio', { name: /2025\/26/ }));
 
   expect(await screen.findByText('A fair season for everyone')).toBeOnTheScreen();
@@ -55,7 +56,7 @@ test('says what to do before the first match', async () => {
 test('breaks a player’s minutes down by match', async () => {
   const { user } = await openFairness();
 
-  await user.press(await screen.findByRole('button', { name: /^Amara,/ }));
+  await pressButton(user, /^Amara,/);
 
   expect(
     await screen.findByLabelText('Northgate, 9 January, 30 of 50 min, Cup, Started, 25 in goal'),

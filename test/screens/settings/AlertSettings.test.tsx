@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes';
 import { renderApp, type RenderedApp } from '../../renderApp';
+import { openTab, pressButton } from '../../screenSteps';
 
 async function openSettings(services = createFakeServices()): Promise<RenderedApp> {
   const app = await renderApp({}, services);
-  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab(app.user, 'Settings');
   return app;
 }
 
@@ -22,7 +23,7 @@ test('says why a test alert cannot be sent when notifications are refused', asyn
   const services = createFakeServices();
   services.alerts.permissions.notifications = 'denied';
   const { user } = await openSettings(services);
-  await user.press(await screen.findByRole('button', { name: /Send a test alert/ }));
+  await pressButton(user, /Send a test alert/);
   expect(await screen.findByText('Turn notifications on for Evenside first.')).toBeOnTheScreen();
   expect(services.alerts.scheduledAlerts).toEqual([]);
 });

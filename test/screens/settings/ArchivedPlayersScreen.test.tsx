@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildPlayer, buildSquad } from '../../builders';
-import { openSettings, pressButton } from './openSettings';
+import { pressButton } from '../../screenSteps';
+import { openSettings } from './openSettings';
 
 const ROW_NAME = /^Archived players/;
 const ZARA = buildPlayer({ id: 'zara', name: 'Zara', number: 2, archived: true });
@@ -14,8 +15,8 @@ test('says so when nobody is archived', async () => {
 test('returns a restored player to the squad', async () => {
   const app = await openSettings({ players: [ZARA] }, ROW_NAME);
 
-  await pressButton(app, 'Restore Zara');
-  await pressButton(app, 'Go to the squad');
+  await pressButton(app.user, 'Restore Zara');
+  await pressButton(app.user, 'Go to the squad');
 
   expect(await screen.findByText('Zara')).toBeOnTheScreen();
 });
@@ -23,7 +24,7 @@ test('returns a restored player to the squad', async () => {
 test('says when a restored player’s shirt number is taken', async () => {
   const app = await openSettings({ players: [...buildSquad(2), ZARA] }, ROW_NAME);
 
-  await pressButton(app, 'Restore Zara');
+  await pressButton(app.user, 'Restore Zara');
 
   expect(await screen.findByText('Zara is back, but number 2 is taken')).toBeOnTheScreen();
 });
@@ -31,7 +32,7 @@ test('says when a restored player’s shirt number is taken', async () => {
 test('keeps a player archived while the squad has 60 players', async () => {
   const app = await openSettings({ players: [...buildSquad(60), ZARA] }, ROW_NAME);
 
-  await pressButton(app, 'Restore Zara');
+  await pressButton(app.user, 'Restore Zara');
 
   expect(await screen.findByText(/60 players/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Restore Zara' })).toBeOnTheScreen();

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFixture, buildSeason, type SeedData } from '../../builders';
 import type { RenderedApp } from '../../renderApp';
-import { openSettings, pressButton } from './openSettings';
+import { pressButton } from '../../screenSteps';
+import { openSettings } from './openSettings';
 
 const NEXT_SEASON = buildSeason({ id: 'season-next', name: '2027/28', startDate: '2027-08-01', endDate: '2028-07-31' });
 
 async function openSeasonForm(seed: SeedData, buttonName: RegExp): Promise<RenderedApp> {
   const app = await openSettings(seed, /^Seasons/);
-  await pressButton(app, buttonName);
+  await pressButton(app.user, buttonName);
   return app;
 }
 
@@ -24,7 +25,7 @@ test('lists a season with its dates and fixture count', async () => {
 test('adds the next season with no typing', async () => {
   const app = await openSeasonForm({}, /Add season/);
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findByRole('button', { name: /^2027\/28.*1 Aug 2027 – 31 Jul 2028/ })).toBeOnTheScreen();
 });
@@ -33,7 +34,7 @@ test('refuses dates that overlap another season, and keeps them', async () => {
   const app = await openSeasonForm({}, /Add season/);
   await setDate('First day', '2027-07-01');
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findByText(/Seasons can’t overlap, and 2026\/27 runs/)).toBeOnTheScreen();
   expect(screen.getByLabelText('First day')).toHaveDisplayValue('2027-07-01');
@@ -43,7 +44,7 @@ test('refuses a last day before the first day', async () => {
   const app = await openSeasonForm({}, /^2026\/27/);
   await setDate('Last day', '2026-07-01');
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findByText('The last day can’t be before the first day.')).toBeOnTheScreen();
 });
@@ -52,7 +53,7 @@ test('shows the season that was added for a fixture left outside the new dates',
   const app = await openSeasonForm({ fixtures: [buildFixture()] }, /^2026\/27/);
   await setDate('Last day', '2026-12-31');
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findByRole('button', { name: /^1 Jan 2027 – 31 Jul 2027.*1 fixture/ })).toBeOnTheScreen();
 });
@@ -62,7 +63,7 @@ test('keeps the form when the disk is full', async () => {
   await setDate('Last day', '2027-05-31');
   app.services.sqlite.fillDisk();
 
-  await pressButton(app, 'Save');
+  await pressButton(app.user, 'Save');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Last day')).toHaveDisplayValue('2027-05-31');
@@ -71,8 +72,8 @@ test('keeps the form when the disk is full', async () => {
 test('deletes an empty season after a confirmation', async () => {
   const app = await openSeasonForm({ seasons: [buildSeason(), NEXT_SEASON] }, /^2027\/28/);
 
-  await pressButton(app, 'Delete season');
-  await pressButton(app, 'Delete');
+  await pressButton(app.user, 'Delete season');
+  await pressButton(app.user, 'Delete');
 
   expect(await screen.findByRole('button', { name: /^2026\/27/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^2027\/28/ })).toBeNull();

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import packageJson from '../../../package.json';
 import { renderApp } from '../../renderApp';
-import { openSettings, pressButton } from './openSettings';
+import { openTab, pressButton } from '../../screenSteps';
+import { openSettings } from './openSettings';
 
 test('shows the version of package.json', async () => {
   await openSettings({});
@@ -15,7 +16,7 @@ test('keeps the chosen appearance after a restart', async () => {
   await app.user.press(await screen.findByRole('radio', { name: 'Light' }));
 
   await app.restartApp();
-  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab(app.user, 'Settings');
 
   expect(await screen.findByRole('radio', { name: 'Light' })).toBeChecked();
 });
@@ -45,16 +46,16 @@ test('a full disk shows an error and keeps the earlier appearance', async () => 
 test('opens a team for editing', async () => {
   const app = await openSettings({});
 
-  await pressButton(app, 'Edit Riverside U10');
+  await pressButton(app.user, 'Edit Riverside U10');
 
   expect(await screen.findByLabelText('Team name')).toHaveDisplayValue('Riverside U10');
 });
 
 test('offers a restore and a new team, but no seasons, while there is no team', async () => {
   const app = await renderApp();
-  await pressButton(app, 'Back');
+  await pressButton(app.user, 'Back');
 
-  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab(app.user, 'Settings');
 
   expect(await screen.findByText('Restore your teams from a file')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add team' })).toBeOnTheScreen();

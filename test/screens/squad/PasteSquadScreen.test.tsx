@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 import type { Player } from '@/types/player';
 import { buildPlayer } from '../../builders';
 import { renderApp } from '../../renderApp';
+import { openTab } from '../../screenSteps';
 
 async function pasteSquad(text: string, players: Player[] = []) {
   const app = await renderApp({ players });
   const pressButton = async (label: string | RegExp) =>
     app.user.press(await screen.findByRole('button', { name: label }));
-  await app.user.press(await screen.findByRole('tab', { name: 'Squad' }));
+  await openTab(app.user, 'Squad');
   await pressButton('Paste a squad');
   await app.user.paste(await screen.findByLabelText('Players'), text);
   await pressButton('Check names');

@@ -2,10 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Player } from '@/types/player';
 import { buildPlayer, buildSquad } from '../../builders';
 import { renderApp } from '../../renderApp';
+import { openTab } from '../../screenSteps';
 
 async function fillNewPlayer(name: string, players: Player[] = []) {
   const app = await renderApp({ players });
-  await app.user.press(await screen.findByRole('tab', { name: 'Squad' }));
+  await openTab(app.user, 'Squad');
   await app.user.press(await screen.findByRole('button', { name: 'Add player' }));
   await app.user.paste(await screen.findByLabelText('Name'), name);
   return {
@@ -113,7 +114,7 @@ test.each(['李明', 'محمد علي', 'Олена Коваль', '👨‍👩�
   await screen.findByText('1 player');
 
   await restartApp();
-  await user.press(await screen.findByRole('tab', { name: 'Squad' }));
+  await openTab(user, 'Squad');
 
   expect(await screen.findByText(name)).toBeVisible();
 });

@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { buildSquad, type SeedData } from '../../builders';
 import { buildPlayedSeason } from '../../builders/playedSeason';
 import { renderApp, type RenderedApp } from '../../renderApp';
+import { openTab, pressButton } from '../../screenSteps';
 
 async function openProfile(name: string, seed: SeedData = buildPlayedSeason()): Promise<RenderedApp> {
   const app = await renderApp(seed);
-  await app.user.press(await screen.findByRole('tab', { name: 'Stats' }));
-  await app.user.press(await screen.findByRole('button', { name: new RegExp(`^${name}`) }));
+  await openTab(app.user, 'Stats');
+  await pressButton(app.user, new RegExp(`^${name}`));
   await screen.findByRole('heading', { name });
   return app;
 }
@@ -75,8 +76,8 @@ test('closes when the player is deleted from the form above it', async () => {
   const { user } = await openProfile('Dev');
 
   await user.press(screen.getByRole('button', { name: 'Edit player' }));
-  await user.press(await screen.findByRole('button', { name: 'Delete player' }));
-  await user.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton(user, 'Delete player');
+  await pressButton(user, 'Delete');
 
   expect(await screen.findByRole('heading', { name: 'Stats' })).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Dev', includeHiddenElements: true })).toBeNull();

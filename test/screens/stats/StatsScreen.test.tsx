@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { buildSquad, type SeedData } from '../../builders';
 import { buildPlayedSeason } from '../../builders/playedSeason';
 import { renderApp, type RenderedApp } from '../../renderApp';
+import { openTab, pressButton } from '../../screenSteps';
 
 async function openStats(seed: SeedData = buildPlayedSeason()): Promise<RenderedApp> {
   const app = await renderApp(seed);
-  await app.user.press(await screen.findByRole('tab', { name: 'Stats' }));
+  await openTab(app.user, 'Stats');
   return app;
 }
 
@@ -39,7 +40,7 @@ test('counts a scored penalty as a goal too', async () => {
 test('sorts by a figure from the highest', async () => {
   const { user } = await openStats();
 
-  await user.press(await screen.findByRole('button', { name: 'Sort by goals' }));
+  await pressButton(user, 'Sort by goals');
 
   expect(listPlayerNames()).toEqual(['Ben', 'Chloe', 'Amara', 'Dev']);
 });
@@ -47,7 +48,7 @@ test('sorts by a figure from the highest', async () => {
 test('reverses the order when the sorted column is pressed', async () => {
   const { user } = await openStats();
 
-  await user.press(await screen.findByRole('button', { name: 'Sorted by minutes, descending' }));
+  await pressButton(user, 'Sorted by minutes, descending');
 
   expect(listPlayerNames()).toEqual(['Dev', 'Chloe', 'Ben', 'Amara']);
 });
@@ -65,7 +66,7 @@ test('offers all matches when a competition has none', async () => {
   const { user } = await openStats();
   await user.press(await screen.findByRole('radio', { name: 'Friendly' }));
 
-  await user.press(await screen.findByRole('button', { name: 'Show all matches' }));
+  await pressButton(user, 'Show all matches');
 
   expect(await screen.findByLabelText('Played: 2')).toBeOnTheScreen();
 });
@@ -73,7 +74,7 @@ test('offers all matches when a competition has none', async () => {
 test('shows an earlier season', async () => {
   const { user } = await openStats();
 
-  await user.press(await screen.findByRole('button', { name: 'Season 2026/27, change season' }));
+  await pressButton(user, 'Season 2026/27, change season');
   await user.press(await screen.findByRole('radio', { name: /2025\/26/ }));
 
   expect(await screen.findByLabelText('Goals: 5 for, 5 against')).toBeOnTheScreen();
@@ -95,8 +96,8 @@ test('says what to do before the first match', async () => {
 test('shares a spreadsheet without goals by default', async () => {
   const { user, services } = await openStats();
 
-  await user.press(await screen.findByRole('button', { name: 'Share the stats' }));
-  await user.press(await screen.findByRole('button', { name: 'Share spreadsheet' }));
+  await pressButton(user, 'Share the stats');
+  await pressButton(user, 'Share spreadsheet');
 
   expect(services.files.sharedFiles[0].content).toContain('Ben,2,2,70,0,1,0,0,0');
   expect(services.files.sharedFiles[0].content).not.toContain('Goals');
@@ -105,7 +106,7 @@ test('shares a spreadsheet without goals by default', async () => {
 test('shares the goals once the coach adds them', async () => {
   const { user, services } = await openStats();
 
-  await user.press(await screen.findByRole('button', { name: 'Share the stats' }));
+  await pressButton(user, 'Share the stats');
   await user.press(await screen.findByRole('switch', { name: /Add goals/ }));
   await user.press(screen.getByRole('button', { name: 'Share spreadsheet' }));
 
@@ -116,8 +117,8 @@ test('says so when the spreadsheet cannot be written to a full disk', async () =
   const { user, services } = await openStats();
   services.files.shareError = new Error('ENOSPC');
 
-  await user.press(await screen.findByRole('button', { name: 'Share the stats' }));
-  await user.press(await screen.findByRole('button', { name: 'Share spreadsheet' }));
+  await pressButton(user, 'Share the stats');
+  await pressButton(user, 'Share spreadsheet');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
 });

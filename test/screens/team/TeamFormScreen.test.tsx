@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSquad, buildTeam, type SeedData } from '../../builders';
 import { renderApp } from '../../renderApp';
+import { pressButton } from '../../screenSteps';
 
 async function fillFirstTeam(name: string) {
   const app = await renderApp();
@@ -10,7 +11,7 @@ async function fillFirstTeam(name: string) {
 
 async function openTeamEditor(seed: SeedData) {
   const app = await renderApp(seed);
-  await app.user.press(await screen.findByRole('button', { name: 'Riverside U10, switch team' }));
+  await pressButton(app.user, 'Riverside U10, switch team');
   await app.user.press(screen.getByRole('button', { name: 'Edit Riverside U10' }));
   return app;
 }
@@ -51,7 +52,7 @@ test('leaving an edited form asks first', async () => {
   const { user } = await fillFirstTeam('Lions');
 
   await user.press(screen.getByRole('button', { name: 'Back' }));
-  await user.press(await screen.findByRole('button', { name: 'Keep editing' }));
+  await pressButton(user, 'Keep editing');
 
   expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Lions');
 });
@@ -69,8 +70,8 @@ test('deleting the active team activates the remaining one', async () => {
   const teams = [buildTeam(), buildTeam({ id: 'team-2', name: 'Lions' })];
   const { user, services } = await openTeamEditor({ teams, players: buildSquad(3) });
 
-  await user.press(await screen.findByRole('button', { name: 'Delete team' }));
-  await user.press(await screen.findByRole('button', { name: 'Delete for good' }));
+  await pressButton(user, 'Delete team');
+  await pressButton(user, 'Delete for good');
 
   expect(await screen.findByRole('button', { name: 'Lions, switch team' })).toBeVisible();
   expect(services.sqlite.countRows('players')).toBe(0);
