@@ -6,6 +6,7 @@ import { saveEvent } from './editEvents';
 import { setEvents } from './editRecord';
 import type { EventDraft } from './eventDraft';
 import { getCreditedMinutes, type MatchRecord } from './MatchRecord';
+import { getTimelineMinutes } from './recordMinutes';
 
 /** Returns "Started · 25 min in goal", or an empty string when there is nothing to add to the minutes. */
 export function describeRole(
@@ -25,14 +26,19 @@ export function describePlanDifference(minutesPlayed: number, plannedMinutes: nu
 }
 
 /** Returns a warning for each total that does not fit the match. */
-export function listTotalWarnings({ fixture, playerMatches }: MatchRecord): string[] {
+export function listTotalWarnings(record: MatchRecord): string[] {
+  const { fixture, playerMatches } = record;
   const creditedMinutes = getCreditedMinutes(fixture);
   const expectedTotal = fixture.format * creditedMinutes;
   const playedTotal = sumBy(playerMatches, (row) => row.minutesPlayed);
   const keeperTotal = sumBy(playerMatches, (row) => row.keeperMinutes);
+  // The timeline of a match run on the clock accounts for a short side, a sin bin and a power play.
+  const isTotalExplained =
+    fixture.status === 'completed' && playedTotal === sumBy(getTimelineMinutes(record), (row) => row.minutesPlayed);
   const possibleReason = playedTotal < expectedTotal ? 'you played short' : 'you had an extra player on';
   return compact([
     playedTotal !== expectedTotal &&
+      !isTotalExplained &&
       `The minutes add up to ${playedTotal}, but ${fixture.format} players for ${creditedMinutes} min is ${expectedTotal}. That’s fine if ${possibleReason}.`,
     keeperTotal > creditedMinutes && `Time in goal adds up to ${keeperTotal} min in a ${creditedMinutes} min match.`,
   ]);
