@@ -2,17 +2,18 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppThemeProvider } from '@/components/AppThemeProvider';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { Button, EmptyState, ScreenFrame } from '@/components/ui';
+import { Button, EmptyState, MaxFontScaleContext, ScreenFrame } from '@/components/ui';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import type { Services } from '@/services/types';
 import { StoreProvider } from '@/store/core/hooks';
 import { openStores } from '@/store/core/openStores';
 import type { StoreContext } from '@/store/core/StoreContext';
+import { getMaxFontScale } from '@/theme';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 import { getErrorMessage } from '@/types/errors';
 
@@ -67,11 +68,14 @@ function StartupContent({ services }: { services: Services }): ReactElement | nu
 }
 
 export function App({ services }: { services: Services }): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <StartupContent services={services} />
+        <MaxFontScaleContext value={getMaxFontScale(width)}>
+          <StartupContent services={services} />
+        </MaxFontScaleContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

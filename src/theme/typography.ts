@@ -54,3 +54,10 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** The font scale limit for text inside fixed geometry: grids, the pitch, avatars and the tab bar. */
 export const COMPACT_MAX_FONT_SCALE = 1.2;
+
+const NARROW_WINDOW_WIDTH = 360;
+
+/** Text doubles, except in a window so narrow that doubled words would break in the middle. */
+export function getMaxFontScale(windowWidth: number): number {
+  return windowWidth < NARROW_WINDOW_WIDTH ? 1.6 : 2;
+}

@@ -10,8 +10,8 @@ export interface TextProps extends NativeTextProps {
   isCompact?: boolean;
 }
 
-/** The limit on the system font scale. A part of the screen that does not scroll provides a lower one. */
-export const MaxFontScaleContext = createContext(2);
+/** The limit on the system font scale, which `App` provides. A part of the screen that does not scroll provides a lower one. */
+export const MaxFontScaleContext = createContext(COMPACT_MAX_FONT_SCALE);
 
 export function Text({
   variant = 'body',

@@ -21,7 +21,7 @@ export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { EmptyState, PendingState } from './States';
 export { Stepper } from './Stepper';
-export { Text } from './Text';
+export { MaxFontScaleContext, Text } from './Text';
 export { TextField } from './TextField';
 export { hideToast, setToastBottomOffset, showToast, ToastHost } from './Toast';
 export { CheckboxRow, CheckMark, RadioRow, SwitchRow } from './ToggleRows';

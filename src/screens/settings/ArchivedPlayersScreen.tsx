@@ -54,6 +54,7 @@ function ArchivedPlayerRow({ player }: { player: Player }): ReactElement {
         accessibilityLabel={`Restore ${player.name}`}
         variant="secondary"
         size="small"
+        isCompact
         onPress={restore.run}
       />
     </View>

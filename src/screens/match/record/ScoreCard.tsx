@@ -27,7 +27,7 @@ function ScoreColumn({ side, name, score, controls }: ScoreColumnProps): ReactEl
         <Text variant="figureScore" colour={side === 'ours' ? 'accent' : 'text'} align="center" isCompact>
           {score}
         </Text>
-        <Text variant="bodyStrong" align="center">
+        <Text variant="bodyStrong" align="center" isCompact>
           {name}
         </Text>
       </View>
