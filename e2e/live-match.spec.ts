@@ -69,3 +69,29 @@ test('keeps the clock at one width for every digit', async ({ page }) => {
 
   expect(widths.size).toBe(1);
 });
+
+/** Clicks inside the page, `frameCount` frames apart, which is sooner than a sheet opens. */
+function clickInSuccession(page: Page, labels: string[], frameCount: number): Promise<void> {
+  return page.evaluate(
+    async (options) => {
+      for (const label of options.labels) {
+        const buttons = Array.from(document.querySelectorAll('button'));
+        buttons.find((button) => button.textContent === label)?.click();
+        for (let frame = 0; frame < options.frameCount; frame++) await new Promise(requestAnimationFrame);
+      }
+    },
+    { labels, frameCount },
+  );
+}
+
+test('a sheet that is replaced while it opens does not stay behind', async ({ page }) => {
+  await openPreview(page, SEASON);
+  await startMatch(page, PLANNED_MATCH);
+
+  for (const frameCount of [1, 2, 3, 4, 8]) {
+    await clickInSuccession(page, ['Penalty', 'Card'], frameCount);
+    await expect(page.getByRole('dialog')).toHaveAccessibleName('Who got the card?');
+    await runSteps(page, ['Close']);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+});
