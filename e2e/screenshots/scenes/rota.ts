@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
   buildScene('rota-preview-short', SEASON, [...openRotaSettings(['Ben', 'Dev', 'Finn', 'Jude']), ...GENERATE_ROTA]),
   buildScene('rota-preview-selected', SEASON, [...PREVIEW, pressStartingCell('Defence')]),
   buildScene('rota-preview-swapped', SEASON, [...SWAP, scrollToText(/A swap breaks a rule/)]),
-  buildScene('rota-preview-replace-swaps', SEASON, [...SWAP, 'Try another']),
+  buildScene('rota-preview-replace-swaps', SEASON, [...SWAP, 'Try another', waitForText('Replace your swaps?')]),
   buildScene('rota-preview-minutes', SEASON, [...PREVIEW, scrollToText(/^Change who’s playing/)]),
   buildScene('rota-preview-pitch', SEASON, [...PREVIEW, chooseOption('Pitch'), chooseOption('5′')]),
   buildScene('rota-preview-changes', SEASON, [...PREVIEW, chooseOption('Changes')]),

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { showErrorToast } from '@/components/hooks/useAction';
 import { hideToast, showToast } from '@/components/ui';
 import { findAssignment } from '@/engine/rota/changes';
@@ -52,6 +52,7 @@ export function useSwapActions(getName: GetPlayerName): { selectedCell: Cell | n
   const saveSwap = useAppStore(rotaStore, (state) => state.swapPlayers);
   const saveUndo = useAppStore(rotaStore, (state) => state.undoSwap);
   const [selectedCell, selectCell] = useState<Cell | null>(null);
+  const isSavingRef = useRef(false);
 
   // The toast's Undo must not follow the coach to another screen.
   useFocusEffect(useCallback(() => hideToast, []));
@@ -63,10 +64,13 @@ export function useSwapActions(getName: GetPlayerName): { selectedCell: Cell | n
   }, [saveUndo]);
 
   const swapPlayers = useCallback(
-    (swap: PlayerSwap) => {
-      // Cleared before the write, or a tap during it would swap the selected player a second time.
-      selectCell(null);
-      saveSwap(swap).then(([violation]) => {
+    async (swap: PlayerSwap) => {
+      // The selection lasts until the swap is saved, and a tap meanwhile would swap the same player again.
+      if (isSavingRef.current) return;
+      isSavingRef.current = true;
+      try {
+        const [violation] = await saveSwap(swap);
+        selectCell(null);
         haptics.play('selection');
         const [firstName, secondName] = swap.playerIds.map((playerId) => getName(playerId));
         showToast({
@@ -76,7 +80,11 @@ export function useSwapActions(getName: GetPlayerName): { selectedCell: Cell | n
             : `Swapped ${firstName} and ${secondName}`,
           action: { label: 'Undo', onPress: undoSwap },
         });
-      }, showErrorToast);
+      } catch (error) {
+        showErrorToast(error);
+      } finally {
+        isSavingRef.current = false;
+      }
     },
     [saveSwap, undoSwap, haptics, getName],
   );
