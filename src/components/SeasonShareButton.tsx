@@ -1,8 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '@/types/errors';
+import { RESULTS_WARNING } from '@/utils/labels';
 import { useAction } from './hooks/useAction';
-import { Button, IconButton, ListCard, Notice, Sheet, SwitchRow, Text } from './ui';
+import { Button, ErrorNotice, IconButton, ListCard, Sheet, SwitchRow, Text } from './ui';
 
 interface SeasonShareProps {
   title: string;
@@ -28,12 +29,12 @@ function SeasonShareSheet(props: SeasonShareProps & { onClose(): void }): ReactE
       <ListCard>
         <SwitchRow
           title={resultsLabel}
-          subtitle="In England, results for under-7s to under-11s must not be published."
+          subtitle={RESULTS_WARNING}
           value={includesResults}
           onChange={setIncludesResults}
         />
       </ListCard>
-      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Button label={submitLabel} icon={Share} isBusy={submit.isRunning} onPress={submit.run} />
     </Sheet>
   );

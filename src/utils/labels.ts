@@ -15,6 +15,9 @@ export const POSITION_LABELS: Record<Position, string> = {
   FWD: 'Forward',
 };
 
+/** Shown beside every switch that adds scores to something shared. */
+export const RESULTS_WARNING = 'In England, results for under-7s to under-11s must not be published.';
+
 export function getFormatLabel(format: number): string {
   return `${format}v${format}`;
 }

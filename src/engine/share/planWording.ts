@@ -3,14 +3,11 @@ import { getMatchMinutes } from '@/engine/fixtures/fixtureFacts';
 import { findKeeperId } from '@/engine/rota/changes';
 import type { RotaSummary } from '@/engine/rota/summary';
 import type { GetPlayerName } from '@/engine/rota/types';
-import { getShortNames } from '@/engine/squad/names';
+import { getShortNames, type NamedPlayer } from '@/engine/squad/names';
 import type { Fixture } from '@/types/fixture';
-import type { Player } from '@/types/player';
 import type { PlannedSegment } from '@/types/rota';
 import { formatStoredDate } from '@/utils/dates';
 import { joinFacts } from '@/utils/labels';
-
-export type NamedPlayer = Pick<Player, 'id' | 'name' | 'number'>;
 
 /** A plan as it leaves the phone. Its type has no ability, so that nothing shared can show it. */
 export interface SharedPlan {

@@ -3,15 +3,8 @@ import { getFormation, getMarkerWidthShare } from '@/engine/formations';
 import { findAssignment, listChanges, type RotaChange } from '@/engine/rota/changes';
 import { getPlayedMinutes } from '@/engine/rota/summary';
 import type { GetPlayerName } from '@/engine/rota/types';
-import { getInitials } from '@/engine/squad/names';
-import {
-  createNameLookup,
-  describeKickOff,
-  describeMinutes,
-  formatChangeMinute,
-  type NamedPlayer,
-  type SharedPlan,
-} from './planWording';
+import { getInitials, type NamedPlayer } from '@/engine/squad/names';
+import { createNameLookup, describeKickOff, describeMinutes, formatChangeMinute, type SharedPlan } from './planWording';
 import { renderHtmlDocument } from './renderHtmlDocument';
 import { SHEET_SIZES, TEAM_SHEET_CSS } from './teamSheetCss';
 

@@ -1,6 +1,6 @@
 import type { Player } from '@/types/player';
 
-type NamedPlayer = Pick<Player, 'id' | 'name' | 'number'>;
+export type NamedPlayer = Pick<Player, 'id' | 'name' | 'number'>;
 
 function splitWords(name: string): string[] {
   return name.split(/\s+/).filter(Boolean);

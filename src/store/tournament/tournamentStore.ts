@@ -10,7 +10,7 @@ import {
 } from '@/database/queries/tournamentDays';
 import type { SqlConnection } from '@/database/SqlConnection';
 import { checkFixtureDeletion } from '@/engine/fixtures/checkFixtureEdit';
-import type { PlayerMinutes } from '@/engine/fixtures/dayTotals';
+import type { PlayerMinuteTotals } from '@/engine/fixtures/dayTotals';
 import type { DayDetails } from '@/engine/fixtures/fixtureDetails';
 import type { FixtureSummary } from '@/engine/fixtures/fixtureSummary';
 import { joinKickOff, splitKickOff } from '@/engine/fixtures/kickOff';
@@ -31,7 +31,7 @@ import {
 export interface DayDetail {
   day: TournamentDay;
   games: FixtureSummary[];
-  playerMinutes: PlayerMinutes[];
+  playerMinutes: PlayerMinuteTotals[];
 }
 
 export interface TournamentState {

@@ -2,32 +2,30 @@ import { screen } from '@testing-library/react-native';
 import type { Player } from '@/types/player';
 import { buildPlayer } from '../../builders';
 import { renderApp } from '../../renderApp';
-import { openTab } from '../../screenSteps';
+import { openTab, pressButton } from '../../screenSteps';
 
 async function pasteSquad(text: string, players: Player[] = []) {
   const app = await renderApp({ players });
-  const pressButton = async (label: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name: label }));
   await openTab(app.user, 'Squad');
-  await pressButton('Paste a squad');
+  await pressButton(app.user, 'Paste a squad');
   await app.user.paste(await screen.findByLabelText('Players'), text);
-  await pressButton('Check names');
-  return { ...app, pressButton };
+  await pressButton(app.user, 'Check names');
+  return app;
 }
 
 test('saves every pasted player at once', async () => {
-  const { pressButton } = await pasteSquad('1 Amara GK\n7 Finn');
+  const { user } = await pasteSquad('1 Amara GK\n7 Finn');
 
-  await pressButton('Add 2 players');
+  await pressButton(user, 'Add 2 players');
 
   expect(await screen.findByRole('button', { name: 'Amara, number 1, Goalkeeper' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Finn, number 7' })).toBeVisible();
 });
 
 test('a shirt number that the squad already has blocks the save', async () => {
-  const { services, pressButton } = await pasteSquad('7 Finn\n8 Hana', [buildPlayer({ number: 7 })]);
+  const { services, user } = await pasteSquad('7 Finn\n8 Hana', [buildPlayer({ number: 7 })]);
 
-  await pressButton('Add 2 players');
+  await pressButton(user, 'Add 2 players');
 
   expect(await screen.findByText('Amara already has number 7.')).toBeVisible();
   expect(services.sqlite.countRows('players')).toBe(1);
@@ -49,45 +47,45 @@ test('marks a repeated name', async () => {
 });
 
 test('a removed row is not saved', async () => {
-  const { pressButton } = await pasteSquad('Finn\nHana');
+  const { user } = await pasteSquad('Finn\nHana');
 
-  await pressButton('Remove player 1');
-  await pressButton('Add 1 player');
+  await pressButton(user, 'Remove player 1');
+  await pressButton(user, 'Add 1 player');
 
   expect(await screen.findByRole('button', { name: 'Hana' })).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Finn' })).toBeNull();
 });
 
 test('a line that was not read can be added as a player', async () => {
-  const { pressButton } = await pasteSquad('Finn\nH4na');
+  const { user } = await pasteSquad('Finn\nH4na');
 
-  await pressButton('Add as a player: H4na');
+  await pressButton(user, 'Add as a player: H4na');
 
   expect(screen.getByLabelText('Name of player 2')).toHaveDisplayValue('H4na');
 });
 
 test('a line that is added as a player leaves its phone number out', async () => {
-  const { pressButton } = await pasteSquad('Finn\nSunday Oliseh 07700 900123');
+  const { user } = await pasteSquad('Finn\nSunday Oliseh 07700 900123');
 
-  await pressButton('Add as a player: Sunday Oliseh 07700 900123');
+  await pressButton(user, 'Add as a player: Sunday Oliseh 07700 900123');
 
   expect(screen.getByLabelText('Name of player 2')).toHaveDisplayValue('Sunday Oliseh');
 });
 
 test('Back returns from the rows to the text', async () => {
-  const { pressButton } = await pasteSquad('Finn');
+  const { user } = await pasteSquad('Finn');
   await screen.findByLabelText('Name of player 1');
 
-  await pressButton('Back');
+  await pressButton(user, 'Back');
 
   expect(await screen.findByLabelText('Players')).toHaveDisplayValue('Finn');
 });
 
 test('text without a player says so and leads back', async () => {
-  const { pressButton } = await pasteSquad('Hi all');
+  const { user } = await pasteSquad('Hi all');
   await screen.findByText('No players to add');
 
-  await pressButton('Back to the text');
+  await pressButton(user, 'Back to the text');
 
   expect(await screen.findByLabelText('Players')).toHaveDisplayValue('Hi all');
 });
@@ -102,10 +100,10 @@ test('refuses more than 20,000 characters and keeps the text', async () => {
 });
 
 test('a full disk shows an error and keeps the rows', async () => {
-  const { services, pressButton } = await pasteSquad('Finn');
+  const { services, user } = await pasteSquad('Finn');
   services.sqlite.fillDisk();
 
-  await pressButton('Add 1 player');
+  await pressButton(user, 'Add 1 player');
 
   expect(await screen.findByText(/storage is full/)).toBeVisible();
   expect(screen.getByLabelText('Name of player 1')).toHaveDisplayValue('Finn');

@@ -85,7 +85,10 @@ function findConflict(draft: EventDraft, events: readonly MatchEvent[]): readonl
 }
 
 /** Validates an event that is to join, or to replace one of, `events`. */
-export function createEventSchema(matchMinutes: number, events: readonly MatchEvent[]) {
+export function createEventSchema(
+  matchMinutes: number,
+  events: readonly MatchEvent[],
+): z.ZodType<EventDraft, EventInput> {
   return z
     .object({
       id: idSchema.nullable(),

@@ -150,7 +150,7 @@ export function previewResult(setup: ResultSetup, input: ResultInput): MatchReco
 }
 
 /** Validates the form and returns the record to store. */
-export function createResultSchema(setup: ResultSetup) {
+export function createResultSchema(setup: ResultSetup): z.ZodType<MatchRecord, ResultInput> {
   const matchMinutes = getMatchMinutes(setup.fixture);
   return createValuesSchema(matchMinutes).transform((values, context): MatchRecord => {
     const record = buildRecord(setup, values);

@@ -3,9 +3,13 @@ import { positionSchema } from '@/types/player';
 import type { PlayerMatch } from '@/types/record';
 
 type MinuteTotals = Pick<PlayerMatch, 'minutesPlayed' | 'keeperMinutes' | 'possibleMinutes'>;
+type PlayerStart = Pick<PlayerMatch, 'started' | 'startPosition'>;
+
+export type PlayerMinutesEdit = MinuteTotals & PlayerStart;
+export type PlayerMinutesInput = Record<keyof MinuteTotals, string> & PlayerStart;
 
 /** Parses minutes as typed, such as "35", " 07" or "35′". Blank text gives null. */
-export function createMinuteTextSchema(matchMinutes: number) {
+export function createMinuteTextSchema(matchMinutes: number): z.ZodType<number | null, string> {
   return z
     .string()
     .trim()
@@ -15,7 +19,7 @@ export function createMinuteTextSchema(matchMinutes: number) {
 }
 
 /** Parses a number of minutes as typed. Blank text gives 0. */
-export function createMinuteCountSchema(matchMinutes: number) {
+export function createMinuteCountSchema(matchMinutes: number): z.ZodType<number, string> {
   return createMinuteTextSchema(matchMinutes).transform((minutes) => minutes ?? 0);
 }
 
@@ -33,7 +37,7 @@ export function findMinutesIssue(totals: MinuteTotals): { field: keyof MinuteTot
   return null;
 }
 
-export function createPlayerMinutesSchema(matchMinutes: number) {
+export function createPlayerMinutesSchema(matchMinutes: number): z.ZodType<PlayerMinutesEdit, PlayerMinutesInput> {
   const minuteCountSchema = createMinuteCountSchema(matchMinutes);
   return z
     .object({
@@ -49,9 +53,6 @@ export function createPlayerMinutesSchema(matchMinutes: number) {
       return edit;
     });
 }
-
-export type PlayerMinutesInput = z.input<ReturnType<typeof createPlayerMinutesSchema>>;
-export type PlayerMinutesEdit = z.output<ReturnType<typeof createPlayerMinutesSchema>>;
 
 export function toPlayerMinutesInput(row: PlayerMatch): PlayerMinutesInput {
   return {

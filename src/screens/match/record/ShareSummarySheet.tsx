@@ -4,6 +4,7 @@ import { useAction } from '@/components/hooks/useAction';
 import { Button, Card, ListCard, Sheet, SwitchRow, Text } from '@/components/ui';
 import { formatMatchSummary } from '@/engine/share/matchSummary';
 import { useServices } from '@/store/core/hooks';
+import { RESULTS_WARNING } from '@/utils/labels';
 import type { RecordView } from './useRecordView';
 
 export function ShareSummarySheet({ view, onClose }: { view: RecordView; onClose(): void }): ReactElement {
@@ -19,7 +20,7 @@ export function ShareSummarySheet({ view, onClose }: { view: RecordView; onClose
       <ListCard>
         <SwitchRow
           title="Add the score and scorers"
-          subtitle="In England, results for under-7s to under-11s must not be published."
+          subtitle={RESULTS_WARNING}
           value={isScoreIncluded}
           onChange={setIsScoreIncluded}
         />
