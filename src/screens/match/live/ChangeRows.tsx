@@ -12,6 +12,8 @@ import { useIsNarrow } from './useIsNarrow';
 
 const MAX_LARGE_ROW_COUNT = 3;
 const MAX_SMALL_ROW_COUNT = 4;
+/** A list of more names takes a smaller size, to stay within two lines. */
+const MAX_REGULAR_NAME_COUNT = 7;
 /** Captures the first 13 characters of a word so long that it would take a line of the list to itself. */
 const LONG_WORD_PATTERN = /(\S{13})\S{3,}/gu;
 
@@ -84,7 +86,7 @@ function NameList({ direction, names }: { direction: 'on' | 'off'; names: readon
       <Icon icon={icon} size={18} colour={colour} />
       <Text
         aria-label={`${direction}: ${names.join(', ')}`}
-        variant="captionStrong"
+        variant={names.length > MAX_REGULAR_NAME_COUNT ? 'smallStrong' : 'captionStrong'}
         colour={colour}
         isCompact
         style={styles.text}
