@@ -77,5 +77,11 @@ export async function exportBackup(page: Page): Promise<string> {
 
 /** Starts from the first screen of a fresh install. */
 export function restoreBackup(backupPath: string): Step[] {
-  return ['Restore from a backup', chooseFile('Restore from a file', backupPath), 'Restore this backup'];
+  return [
+    'Restore from a backup',
+    chooseFile('Restore from a file', backupPath),
+    'Restore this backup',
+    waitForText('Backup restored'),
+    waitForButton('New fixture'),
+  ];
 }

@@ -5,6 +5,8 @@ import type {} from '../../dev/controls';
 import type { Failure } from '../../dev/options';
 
 const STABLE_FRAME_COUNT = 8;
+/** Longer than the match monitor's tick interval. */
+const TICK_WAIT_MS = 250;
 
 /** A string must equal the whole accessible name. */
 type Name = string | RegExp;
@@ -115,9 +117,12 @@ export async function downloadFile(page: Page, buttonName: string): Promise<Down
   return download;
 }
 
+/** The wait is a timer in the page, so it ends after the app's next tick however busy the machine is. */
 export function advanceClock(minuteCount: number): Action {
-  return (page) =>
-    page.evaluate((milliseconds) => window.previewControls.advanceClock(milliseconds), minuteCount * 60_000);
+  return async (page) => {
+    await page.evaluate((milliseconds) => window.previewControls.advanceClock(milliseconds), minuteCount * 60_000);
+    await page.evaluate((waitMs) => new Promise((resolve) => setTimeout(resolve, waitMs)), TICK_WAIT_MS);
+  };
 }
 
 function setFailure(failure: Failure): Action {

@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
 import { KICK_OFF, NEXT_MATCH, pickPlayer, PLANNED_MATCH } from '../../support/flows';
 import { OVERFULL, SEASON } from '../../support/preview';
-import { advanceClock, chooseOption, fillDisk, openTab, scrollToText, type Step } from '../../support/steps';
+import {
+  advanceClock,
+  chooseOption,
+  fillDisk,
+  getButton,
+  openTab,
+  pressLocator,
+  scrollToText,
+  waitForButton,
+  waitForText,
+  type Step,
+} from '../../support/steps';
 import { buildScene, type Scene } from '../scene';
 
 async function waitForToastToHide(page: Page): Promise<void> {
@@ -16,6 +27,7 @@ const RUNNING_OVERFULL: Step[] = [...OPEN_OVERFULL, ...KICK_OFF];
 const OPEN_U8: Step[] = [/switch team/, chooseOption(/Riverside U8/)];
 const RUNNING_QUARTERS: Step[] = [...OPEN_U8, /Brook Street/, 'Start match', ...KICK_OFF];
 const RUNNING_NO_BENCH: Step[] = [...OPEN_U8, /Fairview Foxes/, 'Start match', ...KICK_OFF];
+const PLAY_HALF: Step[] = [advanceClock(25), waitForText('Time’s up')];
 const GOAL: Step[] = ['Goal', pickPlayer(0)];
 const KEEPER = /, Goalkeeper, /;
 const MIDFIELDER = /, Midfield, /;
@@ -38,7 +50,7 @@ export const scenes: Scene[] = [
   buildScene('live-change-held', SEASON, [...RUNNING, advanceClock(5), 'Not yet', waitForToastToHide]),
   buildScene('live-paused', SEASON, [...RUNNING, advanceClock(3), 'Pause']),
   buildScene('live-added-time', SEASON, [...RUNNING, advanceClock(26.3)]),
-  buildScene('live-half-time', SEASON, [...RUNNING, advanceClock(25), 'Half-time', waitForToastToHide]),
+  buildScene('live-half-time', SEASON, [...RUNNING, ...PLAY_HALF, 'Half-time', waitForToastToHide]),
   buildScene('live-late-arrival', SEASON, [...RUNNING, advanceClock(17), 'Late arrival', 'Leo', waitForToastToHide]),
   buildScene('live-sin-bin', SEASON, [
     ...RUNNING,
@@ -77,7 +89,7 @@ export const scenes: Scene[] = [
     ...RUNNING,
     advanceClock(7),
     KEEPER,
-    'Injury/off',
+    pressLocator((page) => getButton(page.getByRole('dialog'), 'Injury/off')),
     'Move an outfield player into goal',
     pickPlayer(0),
   ]),
@@ -95,10 +107,11 @@ export const scenes: Scene[] = [
   buildScene('live-sheet-end-early', SEASON, [...RUNNING, advanceClock(18), 'Half-time']),
   buildScene('live-sheet-full-time', SEASON, [
     ...RUNNING,
-    advanceClock(25),
+    ...PLAY_HALF,
     'Half-time',
     'Start 2nd half',
-    advanceClock(25),
+    waitForButton('Pause'),
+    ...PLAY_HALF,
     'Full time',
   ]),
   buildScene('live-sheet-clock', SEASON, [...RUNNING, advanceClock(7), 'More', /^Correct the clock/]),
