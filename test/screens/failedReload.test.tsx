@@ -3,7 +3,7 @@ import { buildSquad } from '../builders';
 import { buildRecordSeed } from '../builders/records';
 import { renderApp } from '../renderApp';
 import { openFixtureAction } from './match/record/recordSteps';
-import { openRotaPreview, pressButton } from './rota/rotaSteps';
+import { openRotaPreview, pressLabel } from './rota/rotaSteps';
 
 const LOAD_ERROR_TITLE = 'This didn’t load';
 
@@ -34,11 +34,11 @@ test('Retry shows the data again after a failed reload', async () => {
 
 test('the rota shows a failed reload', async () => {
   const app = await openRotaPreview({ players: buildSquad(8) });
-  await pressButton(app, 'Rota settings');
+  await pressLabel(app, 'Rota settings');
   await screen.findByText('Generate');
   app.services.sqlite.setReadsFailing(true);
 
-  await pressButton(app, 'Back');
+  await pressLabel(app, 'Back');
 
   expect(await screen.findByText(LOAD_ERROR_TITLE)).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
   getMinutesByName,
   listCells,
   openRotaPreview,
-  pressButton,
+  pressLabel,
   pressText,
   swapStartingCells,
 } from './rotaSteps';
@@ -22,7 +22,7 @@ test('the rota is still there after a restart, swaps included', async () => {
   const cells = listCells();
 
   await app.restartApp();
-  await pressButton(app, 'View rota');
+  await pressLabel(app, 'View rota');
 
   await screen.findByText('Try another');
   expect(listCells()).toEqual(cells);
@@ -30,14 +30,14 @@ test('the rota is still there after a restart, swaps included', async () => {
 
 test('an out-of-date rota cannot start until it is planned again', async () => {
   const app = await openRotaPreview();
-  await pressButton(app, 'Rota settings');
+  await pressLabel(app, 'Rota settings');
   await upsertAvailability(await app.services.openConnection(), [buildAvailability({ present: false })]);
-  await pressButton(app, 'Back');
+  await pressLabel(app, 'Back');
 
   expect(await screen.findByText('This rota is out of date')).toBeVisible();
   expect(screen.queryByText('Start match')).toBeNull();
 
-  await pressButton(app, 'Plan it again');
+  await pressLabel(app, 'Plan it again');
   expect(await screen.findByText('Start match')).toBeVisible();
   expect(getMinutesByName()).not.toHaveProperty('Amara');
 });
@@ -51,17 +51,17 @@ test('"Change who’s playing" leads to the checklist', async () => {
 test('the rota closes when its fixture is deleted on the screen above', async () => {
   const app = await openRotaPreview();
   await app.restartApp();
-  await pressButton(app, 'View rota');
+  await pressLabel(app, 'View rota');
   await pressText(app, 'Change who’s playing');
-  await pressButton(app, 'Delete fixture');
-  await pressButton(app, 'Delete for good');
+  await pressLabel(app, 'Delete fixture');
+  await pressLabel(app, 'Delete for good');
   expect(await screen.findByText('Add your first fixture')).toBeVisible();
 });
 
 test('the rota is read-only after kick-off', async () => {
   const app = await openRotaPreview();
-  await pressButton(app, 'Start match');
-  await pressButton(app, 'Kick off');
+  await pressLabel(app, 'Start match');
+  await pressLabel(app, 'Kick off');
   await screen.findByText('Goal against');
   await app.restartApp();
   await pressText(app, 'Oakfield Juniors');
@@ -97,7 +97,7 @@ describe('swaps', () => {
     const app = await openRotaPreview();
     const cells = listCells();
     await swapStartingCells(app, ['Forward', 'bench']);
-    await pressButton(app, 'Undo last swap');
+    await pressLabel(app, 'Undo last swap');
     await screen.findByLabelText('Spread: 0 min');
     expect(listCells()).toEqual(cells);
   });
@@ -135,8 +135,8 @@ describe('swaps', () => {
     const app = await openRotaPreview();
     const [forward, substitute] = ['Forward', 'bench'].map((content) => findStartingCell(content).name);
     await pressText(app, 'Pitch');
-    await pressButton(app, `${forward}, Forward`);
-    await pressButton(app, `${substitute}, bench`);
+    await pressLabel(app, `${forward}, Forward`);
+    await pressLabel(app, `${substitute}, bench`);
     expect(await screen.findByLabelText(`${substitute}, Forward`)).toBeVisible();
   });
 });
@@ -145,7 +145,7 @@ describe('"Try another"', () => {
   test('gives a different rota', async () => {
     const app = await openRotaPreview();
     const cells = listCells();
-    await pressButton(app, 'Try another');
+    await pressLabel(app, 'Try another');
     await screen.findByText('Try another');
     expect(listCells()).not.toEqual(cells);
   });
@@ -157,8 +157,8 @@ describe('"Try another"', () => {
       buildSquad(1, () => ({ notInGoal: true })),
     );
     await app.restartApp();
-    await pressButton(app, 'View rota');
-    await pressButton(app, 'Try another');
+    await pressLabel(app, 'View rota');
+    await pressLabel(app, 'Try another');
     expect(await screen.findByText('Nobody playing is listed as a keeper. Choose one:')).toBeVisible();
   });
 
@@ -166,8 +166,8 @@ describe('"Try another"', () => {
     const app = await openRotaPreview();
     await swapStartingCells(app, ['Forward', 'bench']);
     await screen.findByLabelText('Spread: 10 min');
-    await pressButton(app, 'Try another');
-    await pressButton(app, 'Keep my swaps');
+    await pressLabel(app, 'Try another');
+    await pressLabel(app, 'Keep my swaps');
     expect(screen.getByLabelText('Spread: 10 min')).toBeVisible();
   });
 });
@@ -197,7 +197,7 @@ describe('notes', () => {
     const app = await openRotaPreview({ players: buildSquad(20, (index) => ({ positions: index < 2 ? ['GK'] : [] })) });
     await screen.findByText('Give everyone a turn in goal');
     expect(screen.queryByText('Under half the match')).toBeNull();
-    await pressButton(app, '1 more note');
+    await pressLabel(app, '1 more note');
     expect(screen.getByText('Under half the match')).toBeVisible();
   });
 
@@ -225,7 +225,7 @@ test('the Changes view lists who comes on at half-time', async () => {
 describe('sharing', () => {
   test('the team sheet goes out as a PDF', async () => {
     const app = await openRotaPreview();
-    await pressButton(app, 'Share the plan');
+    await pressLabel(app, 'Share the plan');
     await pressText(app, 'Team sheet');
     expect(app.services.files.sharedPdfs).toEqual([
       { fileName: 'Team sheet 2027-01-16 1030.pdf', html: expect.stringContaining('Riverside U10 v Oakfield Juniors') },
@@ -234,7 +234,7 @@ describe('sharing', () => {
 
   test('the message for parents goes out as text', async () => {
     const app = await openRotaPreview();
-    await pressButton(app, 'Share the plan');
+    await pressLabel(app, 'Share the plan');
     await pressText(app, 'Message for parents');
     expect(app.services.files.sharedTexts).toEqual([expect.stringContaining('Everyone plays 35 min')]);
   });
@@ -242,7 +242,7 @@ describe('sharing', () => {
   test('a PDF that cannot be written shows the cause', async () => {
     const app = await openRotaPreview();
     app.services.files.shareError = new Error('ENOSPC');
-    await pressButton(app, 'Share the plan');
+    await pressLabel(app, 'Share the plan');
     await pressText(app, 'Team sheet');
     expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { range, uniq } from 'es-toolkit';
 import { buildAvailability, buildFixture, buildSquad, buildTournamentDay } from '../../builders';
 import { renderApp } from '../../renderApp';
-import { chooseOption, generateRota, listCells, openRotaSettings, pressButton } from './rotaSteps';
+import { chooseOption, generateRota, listCells, openRotaSettings, pressLabel } from './rotaSteps';
 
 const LONGEST_FIXTURE = buildFixture({ halves: 4, halfLength: 60 });
 
@@ -31,7 +31,7 @@ describe('keepers', () => {
     const app = await openRotaSettings();
     await chooseOption(app, 'One keeper');
     expect(screen.getByText('Nobody playing is listed as a keeper. Choose one:')).toBeVisible();
-    await pressButton(app, 'Generate');
+    await pressLabel(app, 'Generate');
     expect(await screen.findByText('Choose who goes in goal first.')).toBeVisible();
     expect(app.services.sqlite.countRows('rotas')).toBe(0);
   });
@@ -77,7 +77,7 @@ describe('changes', () => {
     const app = await openRotaSettings();
     await chooseOption(app, 'My own minutes');
     await app.user.paste(screen.getByLabelText('Change minutes'), '50');
-    await pressButton(app, 'Generate');
+    await pressLabel(app, 'Generate');
     expect(await screen.findByText('Minute 50 isn’t during the match. Use 1 to 49.')).toBeVisible();
   });
 
@@ -85,7 +85,7 @@ describe('changes', () => {
     const app = await openRotaSettings();
     await chooseOption(app, 'My own minutes');
     await app.user.paste(screen.getByLabelText('Change minutes'), '12');
-    await pressButton(app, 'Add minutes');
+    await pressLabel(app, 'Add minutes');
     await chooseOption(app, 'Regular');
     await chooseOption(app, 'My own minutes');
     expect(screen.getByText('Changes at 12′ and HT.')).toBeVisible();
@@ -93,9 +93,9 @@ describe('changes', () => {
 
   test('an interval past the limit of 48 is refused', async () => {
     const app = await openRotaSettings({ fixtures: [LONGEST_FIXTURE] });
-    await pressButton(app, 'Decrease minutes between changes');
+    await pressLabel(app, 'Decrease minutes between changes');
     expect(screen.getByText(/60 spells, and the limit is 48/)).toBeVisible();
-    await pressButton(app, 'Generate');
+    await pressLabel(app, 'Generate');
     expect(await screen.findByText('Make changes less often first.')).toBeVisible();
   });
 
@@ -104,7 +104,7 @@ describe('changes', () => {
     const text = range(1, 50).join(' ');
     await chooseOption(app, 'My own minutes');
     await app.user.paste(screen.getByLabelText('Change minutes'), text);
-    await pressButton(app, 'Add minutes');
+    await pressLabel(app, 'Add minutes');
     expect(await screen.findByText(/the limit is 48/)).toBeVisible();
     expect(screen.getByLabelText('Change minutes')).toHaveDisplayValue(text);
   });
@@ -122,7 +122,7 @@ test('a full disk shows the error and keeps the form', async () => {
   const app = await openRotaSettings();
   await chooseOption(app, 'Rotate');
   app.services.sqlite.fillDisk();
-  await pressButton(app, 'Generate');
+  await pressLabel(app, 'Generate');
   expect(await screen.findByText(/storage is full/)).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Rotate' })).toBeChecked();
 });
@@ -130,7 +130,7 @@ test('a full disk shows the error and keeps the form', async () => {
 test('leaving changed settings asks first', async () => {
   const app = await openRotaSettings();
   await chooseOption(app, 'Rotate');
-  await pressButton(app, 'Back');
+  await pressLabel(app, 'Back');
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
@@ -141,8 +141,8 @@ test('with nobody playing there is nothing to generate', async () => {
     fixtures: [buildFixture({ tournamentDayId: 'day-1', competition: 'tournament', kickOff: '2027-01-23T10:00' })],
     availability: [buildAvailability({ present: false })],
   });
-  await pressButton(app, 'Plan the day');
-  await pressButton(app, 'Rota options');
+  await pressLabel(app, 'Plan the day');
+  await pressLabel(app, 'Rota options');
   expect(await screen.findByText('Nobody is playing yet')).toBeVisible();
 });
 
@@ -151,9 +151,9 @@ test('the settings of a whole day plan each of its games', async () => {
     buildFixture({ id: time, tournamentDayId: 'day-1', competition: 'tournament', kickOff: `2027-01-23T${time}` }),
   );
   const app = await renderApp({ players: buildSquad(10), tournamentDays: [buildTournamentDay()], fixtures });
-  await pressButton(app, 'Plan the day');
-  await pressButton(app, 'Rota options');
-  await pressButton(app, 'Plan the day');
+  await pressLabel(app, 'Plan the day');
+  await pressLabel(app, 'Rota options');
+  await pressLabel(app, 'Plan the day');
   expect(await screen.findByRole('button', { name: 'Start game 1' })).toBeVisible();
   expect(app.services.sqlite.countRows('rotas')).toBe(2);
 });

@@ -4,7 +4,7 @@ import { renderApp, type RenderedApp } from '../../renderApp';
 
 // Queries by role take seconds on a tree with a hundred grid cells, so these steps use labels and text.
 
-export async function pressButton({ user }: RenderedApp, label: string): Promise<void> {
+export async function pressLabel({ user }: RenderedApp, label: string): Promise<void> {
   await user.press(await screen.findByLabelText(label));
 }
 
@@ -18,9 +18,9 @@ export async function chooseOption({ user }: RenderedApp, name: string): Promise
 
 /** Leads from the Fixtures tab to the next match's rota settings. */
 export async function openSettingsFromFixtures(app: RenderedApp): Promise<void> {
-  await pressButton(app, 'Plan rota');
+  await pressLabel(app, 'Plan rota');
   await screen.findByText('Who’s playing?');
-  await pressButton(app, 'Plan rota');
+  await pressLabel(app, 'Plan rota');
   await screen.findByText('Generate');
 }
 
@@ -32,7 +32,7 @@ export async function openRotaSettings(seed: SeedData = {}): Promise<RenderedApp
 }
 
 export async function generateRota(app: RenderedApp): Promise<void> {
-  await pressButton(app, 'Generate');
+  await pressLabel(app, 'Generate');
   await screen.findByText('Try another');
 }
 
