@@ -132,6 +132,6 @@ export const scenes: Scene[] = [
   buildScene('live-bar', SEASON, [...RUNNING, 'Back', 'Back', openTab('Squad'), advanceClock(5)]),
   buildScene('live-alert-settings', `${SEASON}&notifications=denied`, [
     openTab('Settings'),
-    scrollToText(/Send a test alert/),
+    scrollToText('Match alerts'),
   ]),
 ];

@@ -65,7 +65,10 @@ export const scenes: Scene[] = [
   buildScene('rota-preview-load-error', OVERFULL, [waitForButton(VIEW_ROTA), failReads, VIEW_ROTA]),
   buildScene('rota-preview-overfull', OVERFULL, OVERFULL_PREVIEW),
   buildScene('rota-preview-overfull-notes', OVERFULL, [...OVERFULL_PREVIEW, /more notes?$/]),
-  buildScene('rota-preview-overfull-scrolled', OVERFULL, [VIEW_ROTA, scrollToText(/^To swap two/)]),
+  buildScene('rota-preview-overfull-scrolled', OVERFULL, [
+    VIEW_ROTA,
+    (page) => page.getByText(/^To swap two/).scrollIntoViewIfNeeded(),
+  ]),
   buildScene('rota-preview-overfull-pitch', OVERFULL, [VIEW_ROTA, chooseOption('Pitch'), scrollToText(/^Bench, /)]),
   buildScene('rota-preview-overfull-changes', OVERFULL, [VIEW_ROTA, chooseOption('Changes')]),
 ];
