@@ -5,7 +5,15 @@ import { getDefaultRotaOptions } from '@/engine/rota/settings';
 import { getSpread } from '@/engine/rota/summary';
 import { KeeperChoiceError } from '@/store/tournament/planRemainingGames';
 import { tournamentStore, type DayDetail } from '@/store/tournament/tournamentStore';
-import { buildDaySeed, buildGames, buildSquad, DAY_ID, openTestStores, type SeedData, type TestStores } from '../builders';
+import {
+  buildDaySeed,
+  buildGames,
+  buildSquad,
+  DAY_ID,
+  openTestStores,
+  type SeedData,
+  type TestStores,
+} from '../builders';
 
 const KEEP_EDITS = { isReplacingHandEdits: false };
 
