@@ -1,7 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, ListCard, SwitchRow } from '@/components/ui';
-import { createEventDraft, type EventDraft } from '@/engine/match/record/eventDraft';
+import { EmptyState, ListCard, SwitchRow } from '@/components/ui';
+import type { EventDraft } from '@/engine/match/record/eventDraft';
 import { isLineupChange } from '@/engine/match/record/eventRules';
 import { describeMinutesEffect } from '@/engine/match/record/minutesText';
 import { useAppStore } from '@/store/core/hooks';
@@ -9,6 +8,7 @@ import { recordStore } from '@/store/record/recordStore';
 import { MATCH_EVENT_TYPES } from '@/types/record';
 import { formatCount } from '@/utils/labels';
 import type { RecordView } from '../useRecordView';
+import { AddEventButton } from './AddEventButton';
 import { EventList } from './EventList';
 import { EventSheet } from './EventSheet';
 
@@ -25,15 +25,7 @@ export function TimelinePanel({ view: { record, getName } }: { view: RecordView 
     if (isLineupChange(nextDraft.type)) setAreChangesShown(true);
   }
 
-  const addButton = (
-    <Button
-      label="Add event"
-      icon={Plus}
-      variant="secondary"
-      size="small"
-      onPress={() => setDraft(createEventDraft('goal'))}
-    />
-  );
+  const addButton = <AddEventButton onAdd={setDraft} />;
   return (
     <>
       {events.length > 0 ? (

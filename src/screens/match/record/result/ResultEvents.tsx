@@ -1,11 +1,11 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { Button, Section } from '@/components/ui';
+import { Section } from '@/components/ui';
 import { addGoal, deleteEvent, removeGoal, saveResultEvent } from '@/engine/match/record/editEvents';
-import { createEventDraft, type EventDraft } from '@/engine/match/record/eventDraft';
+import type { EventDraft } from '@/engine/match/record/eventDraft';
 import { createId } from '@/store/core/createId';
 import { LOGGED_EVENT_TYPES } from '@/types/liveAction';
 import type { MatchEvent, MatchEventType } from '@/types/record';
+import { AddEventButton } from '../events/AddEventButton';
 import { EventList } from '../events/EventList';
 import { EventSheet } from '../events/EventSheet';
 import { ScoreCard } from '../ScoreCard';
@@ -47,13 +47,7 @@ export function ResultEvents({ draft, teamName }: { draft: ResultDraft; teamName
       />
       <Section title="Scorers and events">
         <EventList events={preview.events} isVisible={isWorthListing} getName={getName} onEdit={setEventDraft} />
-        <Button
-          label="Add event"
-          icon={Plus}
-          variant="secondary"
-          size="small"
-          onPress={() => setEventDraft(createEventDraft('goal'))}
-        />
+        <AddEventButton onAdd={setEventDraft} />
       </Section>
       {eventDraft && (
         <EventSheet
