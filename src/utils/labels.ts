@@ -22,6 +22,11 @@ export function getFormatLabel(format: number): string {
   return `${format}v${format}`;
 }
 
+/** Returns "2 × 25 min". */
+export function formatHalves({ halves, halfLength }: Pick<Fixture, 'halves' | 'halfLength'>): string {
+  return `${halves} × ${halfLength} min`;
+}
+
 /** Returns "1 game" or "4 games". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

@@ -4,6 +4,7 @@ import { findAssignment, listChanges, type RotaChange } from '@/engine/rota/chan
 import { getPlayedMinutes } from '@/engine/rota/summary';
 import type { GetPlayerName } from '@/engine/rota/types';
 import { getInitials, type NamedPlayer } from '@/engine/squad/names';
+import { formatHalves } from '@/utils/labels';
 import { createNameLookup, describeKickOff, describeMinutes, formatChangeMinute, type SharedPlan } from './planWording';
 import { renderHtmlDocument } from './renderHtmlDocument';
 import { SHEET_SIZES, TEAM_SHEET_CSS } from './teamSheetCss';
@@ -104,7 +105,7 @@ export function renderTeamSheet(plan: SharedPlan): string {
   const getName = createNameLookup(plan.players);
   return renderHtmlDocument({
     title: `${plan.teamName} v ${fixture.opponent}`,
-    subtitle: `${describeKickOff(fixture)} · ${fixture.halves} × ${fixture.halfLength} min`,
+    subtitle: `${describeKickOff(fixture)} · ${formatHalves(fixture)}`,
     css: TEAM_SHEET_CSS,
     bodyHtml: `<div class="top">
 <section class="lineup"><h2>Starting line-up · ${getFormation(fixture.formationId).name}</h2>${renderPitch(plan, getName)}</section>

@@ -12,7 +12,7 @@ import { alertStore } from '@/store/match/alertStore';
 import type { LoadedMatch } from '@/store/match/loadMatch';
 import { matchStore, showMatch } from '@/store/match/matchStore';
 import { spacing } from '@/theme';
-import { getFormatLabel } from '@/utils/labels';
+import { formatHalves, getFormatLabel } from '@/utils/labels';
 import { Bench } from './Bench';
 import { CountdownCard } from './ChangeCard';
 import { LivePitch } from './LivePitch';
@@ -57,7 +57,7 @@ export function BeforeKickOff({ loadedMatch }: { loadedMatch: LoadedMatch }): Re
   return (
     <StackScreen
       title="Starting line-up"
-      subtitle={`${fixture.opponent} · ${getFormatLabel(fixture.format)} · ${fixture.halves} × ${fixture.halfLength} min`}
+      subtitle={`${fixture.opponent} · ${getFormatLabel(fixture.format)} · ${formatHalves(fixture)}`}
       footer={footer}
     >
       <View style={styles.content}>

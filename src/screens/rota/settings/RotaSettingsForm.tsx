@@ -14,6 +14,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { useAppStore } from '@/store/core/hooks';
 import type { RotaPlan } from '@/store/rota/loadRotaPlan';
 import { rotaStore } from '@/store/rota/rotaStore';
+import { formatHalves } from '@/utils/labels';
 import { useConfirmReplacement } from '../useRotaPlan';
 import { addTypedMinutes, createRotaFormSchema, type RotaFormValues } from './formSchema';
 import { KeeperFields } from './KeeperFields';
@@ -78,7 +79,7 @@ export function RotaSettingsForm({ plan, isWholeDay, navigation }: RotaSettingsF
       />
     </>
   );
-  const subtitle = `${players.length} playing · ${fixture.halves} × ${fixture.halfLength} min · ${isWholeDay ? 'Whole day' : fixture.opponent}`;
+  const subtitle = `${players.length} playing · ${formatHalves(fixture)} · ${isWholeDay ? 'Whole day' : fixture.opponent}`;
 
   return (
     <StackScreen title="Rota settings" subtitle={subtitle} footer={footer}>
